@@ -1,0 +1,130 @@
+import { memoizeWeakly } from '../survey/memoize';
+import type { Leg, Network, Station } from '../survey/networkTypes';
+import { projectSplayEnds, projectStation } from '../survey/projection';
+import type { MapView, Point } from '../survey/types';
+import { type Bounds, containsPoint, expandBounds, getPointBounds } from './bounds';
+import { PathBuilder } from './pathBuilder';
+import { type Frame, getFrameBounds, type Viewport } from './viewport';
+
+/** The connected stations of a network, projected in one view. */
+export interface CenterlineLayout {
+  /** By `Station.index`. The entries of disconnected stations are the origin. */
+  positions: Point[];
+  bounds: Bounds;
+}
+
+function createLayoutGetter(view: MapView): (network: Network) => CenterlineLayout {
+  return memoizeWeakly((network) => {
+    const positions = network.stations.map((station) => projectStation(station, view));
+    return { positions, bounds: getPointBounds(positions) };
+  });
+}
+
+const LAYOUT_GETTERS = {
+  plan: createLayoutGetter('plan'),
+  elevation: createLayoutGetter('elevation'),
+};
+
+export function getCenterlineLayout(network: Network, view: MapView): CenterlineLayout {
+  return LAYOUT_GETTERS[view](network);
+}
+
+export function findStationsInBounds(network: Network, view: MapView, bounds: Bounds): Station[] {
+  const { positions } = getCenterlineLayout(network, view);
+  return network.connectedStations.filter(({ index }) =>
+    containsPoint(bounds, positions[index].x, positions[index].y),
+  );
+}
+
+function isSegmentOutside(start: Point, end: Point, bounds: Bounds): boolean {
+  return (
+    (start.x < bounds.minX && end.x < bounds.minX) ||
+    (start.x > bounds.maxX && end.x > bounds.maxX) ||
+    (start.y < bounds.minY && end.y < bounds.minY) ||
+    (start.y > bounds.maxY && end.y > bounds.maxY)
+  );
+}
+
+/**
+ * Builds the path of the tree legs within `frame`. A station closer than `minStepPoints` to the
+ * last drawn station on its way from the origin is skipped, so the path stays connected.
+ */
+export function buildTreePath(
+  network: Network,
+  view: MapView,
+  frame: Frame,
+  minStepPoints: number,
+): string {
+  const { positions } = getCenterlineLayout(network, view);
+  const bounds = getFrameBounds(frame);
+  const minStepMetres = minStepPoints / frame.scale;
+  const path = new PathBuilder(frame);
+  let penPosition: Point | null = null;
+
+  // A depth-first walk lets each passage continue the previous segment without a new "move".
+  const stack = network.connectedStations.slice(0, 1);
+  const drawnPositions = positions.slice();
+  for (let station = stack.pop(); station; station = stack.pop()) {
+    const start = drawnPositions[station.index];
+    for (const leg of station.legs) {
+      if (leg.isClosing || leg === station.incomingLeg) continue;
+      const child = leg.from === station ? leg.to : leg.from;
+      const end = positions[child.index];
+      stack.push(child);
+      if (Math.abs(end.x - start.x) + Math.abs(end.y - start.y) < minStepMetres) {
+        drawnPositions[child.index] = start;
+      } else if (!isSegmentOutside(start, end, bounds)) {
+        if (penPosition !== start) path.moveTo(start.x, start.y);
+        path.lineTo(end.x, end.y);
+        penPosition = end;
+      }
+    }
+  }
+  return path.build();
+}
+
+/** Builds one straight segment between the stations of each of `legs` that lies within `frame`. */
+export function buildLegsPath(legs: readonly Leg[], view: MapView, frame: Frame): string {
+  const bounds = getFrameBounds(frame);
+  const path = new PathBuilder(frame);
+  for (const leg of legs) {
+    const start = projectStation(leg.from, view);
+    const end = projectStation(leg.to, view);
+    if (!isSegmentOutside(start, end, bounds)) path.addSegment(start, end);
+  }
+  return path.build();
+}
+
+export function buildStationsPath(
+  stations: readonly Station[],
+  view: MapView,
+  viewport: Viewport,
+): string {
+  const path = new PathBuilder(viewport);
+  for (const station of stations) path.addDot(projectStation(station, view));
+  return path.build();
+}
+
+export function buildSplaysPath(
+  network: Network,
+  stations: readonly Station[],
+  view: MapView,
+  viewport: Viewport,
+): string {
+  const path = new PathBuilder(viewport);
+  for (const station of stations) {
+    const start = projectStation(station, view);
+    for (const end of projectSplayEnds(network, station, view)) path.addSegment(start, end);
+  }
+  return path.build();
+}
+
+/** Splays of stations this far outside the frame, in metres, can still reach into it. */
+const SPLAY_REACH_METRES = 20;
+
+export function findSplayStations(network: Network, view: MapView, frame: Frame): Station[] {
+  const bounds = expandBounds(getFrameBounds(frame), SPLAY_REACH_METRES);
+  return findStationsInBounds(network, view, bounds).filter(
+    (station) => network.splaysByStation[station.index] !== undefined,
+  );
+}

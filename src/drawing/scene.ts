@@ -1,0 +1,164 @@
+import { getLoops } from '../survey/loops';
+import { findConnectedStation } from '../survey/network';
+import type { Network } from '../survey/networkTypes';
+import type { MapView, Survey } from '../survey/types';
+import { type Bounds, expandBounds, includePoint } from './bounds';
+import {
+  buildLegsPath,
+  buildSplaysPath,
+  buildStationsPath,
+  buildTreePath,
+  findSplayStations,
+  findStationsInBounds,
+  getCenterlineLayout,
+} from './centerline';
+import { layOutLabels, type StationLabel } from './labels';
+import { buildGridPath } from './mapScale';
+import {
+  findLinesInBounds,
+  findPointsInBounds,
+  type PositionedLine,
+  UNBOUNDED,
+} from './sketchLayout';
+import { buildCurvesPath, buildSimplifiedPath, buildSymbolsPath } from './sketchPaths';
+import { type Frame, getFrameBounds, type Size, type Viewport } from './viewport';
+
+/** What a map shows, at any position and zoom. */
+export interface MapContent extends Pick<Survey, 'sketchLines' | 'sketchPoints'> {
+  network: Network;
+  view: MapView;
+}
+
+/** One merged path for each line style, in `PathBuilder` units, and the station labels. */
+export interface Scene {
+  paths: {
+    grid: string;
+    splays: string;
+    genericLines: string;
+    walls: string;
+    symbols: string;
+    water: string;
+    centerline: string;
+    closingLegs: string;
+    stations: string;
+  };
+  labels: StationLabel[];
+}
+
+/** The scene extends beyond each edge of the view by this fraction, so a short pan shows no gap. */
+const OVERSCAN = 0.25;
+const MAX_CANVAS_PIXEL_COUNT = 8_000_000;
+
+// Levels of detail. Together they hold a scene to about 10,000 vertices at any zoom.
+const MIN_DETAIL_SCALE = 1.5;
+const MAX_STATION_DOT_COUNT = 800;
+const MAX_SPLAY_COUNT = 2000;
+const MAX_CURVE_NODE_COUNT = 1500;
+const MAX_SIMPLIFIED_NODE_COUNT = 7000;
+const MAX_SYMBOL_COUNT = 300;
+const MIN_STEP_POINTS = 1;
+const SYMBOL_RADIUS_POINTS = { min: 3, max: 9 };
+const SYMBOL_RADIUS_METRES = 0.9;
+
+/** Returns the frame to draw for a view of `size`: the view plus its overscan. */
+export function getCanvasFrame(viewport: Viewport, size: Size, pixelRatio: number): Frame {
+  const pixelCount = size.width * size.height * pixelRatio ** 2;
+  const affordableOverscan = (Math.sqrt(MAX_CANVAS_PIXEL_COUNT / pixelCount) - 1) / 2;
+  const overscan = Math.max(0, Math.min(OVERSCAN, affordableOverscan));
+  const marginX = Math.floor(size.width * overscan);
+  const marginY = Math.floor(size.height * overscan);
+  return {
+    left: viewport.left - marginX / viewport.scale,
+    top: viewport.top + marginY / viewport.scale,
+    scale: viewport.scale,
+    width: size.width + 2 * marginX,
+    height: size.height + 2 * marginY,
+  };
+}
+
+/** Returns the bounds of the connected stations and of the sketch. */
+export function getContentBounds({ network, view, sketchLines, sketchPoints }: MapContent): Bounds {
+  const bounds = { ...getCenterlineLayout(network, view).bounds };
+  for (const line of findLinesInBounds(sketchLines, network, view, UNBOUNDED)) {
+    includePoint(bounds, line.bounds.minX, line.bounds.minY);
+    includePoint(bounds, line.bounds.maxX, line.bounds.maxY);
+  }
+  for (const { position } of findPointsInBounds(sketchPoints, network, view, UNBOUNDED)) {
+    includePoint(bounds, position.x, position.y);
+  }
+  return bounds;
+}
+
+/** Symbols grow with the zoom between two limits, so that an overview is not covered by them. */
+export function getSymbolRadiusPoints(scale: number): number {
+  const { min, max } = SYMBOL_RADIUS_POINTS;
+  return Math.min(max, Math.max(min, SYMBOL_RADIUS_METRES * scale));
+}
+
+/** Returns the node spacing that fits `lines` in the vertex budget, or null if curves fit. */
+function getSimplificationStep(lines: readonly PositionedLine[], scale: number): number | null {
+  let nodeCount = 0;
+  let estimatedLength = 0;
+  for (const { line, bounds } of lines) {
+    nodeCount += line.points.length;
+    estimatedLength += bounds.maxX - bounds.minX + bounds.maxY - bounds.minY;
+  }
+  if (nodeCount <= MAX_CURVE_NODE_COUNT) return null;
+  const budgetStep =
+    nodeCount > MAX_SIMPLIFIED_NODE_COUNT ? estimatedLength / MAX_SIMPLIFIED_NODE_COUNT : 0;
+  return Math.max(MIN_STEP_POINTS / scale, budgetStep);
+}
+
+function buildSketchPaths(
+  { network, view, sketchLines, sketchPoints }: MapContent,
+  frame: Frame,
+): Pick<Scene['paths'], 'walls' | 'genericLines' | 'symbols' | 'water'> {
+  const area = expandBounds(getFrameBounds(frame), SYMBOL_RADIUS_POINTS.max / frame.scale);
+  const lines = findLinesInBounds(sketchLines, network, view, area);
+  const stepMetres = getSimplificationStep(lines, frame.scale);
+  const buildLines = (subset: PositionedLine[]): string =>
+    stepMetres === null
+      ? buildCurvesPath(subset, frame)
+      : buildSimplifiedPath(subset, frame, stepMetres);
+
+  const pointsInArea = findPointsInBounds(sketchPoints, network, view, area);
+  const points = pointsInArea.length <= MAX_SYMBOL_COUNT ? pointsInArea : [];
+  const radius = getSymbolRadiusPoints(frame.scale);
+  const waterPoints = points.filter(({ point }) => point.kind === 'water');
+  const otherPoints = points.filter(({ point }) => point.kind !== 'water');
+  return {
+    walls: buildLines(lines.filter(({ line }) => line.type === 'wall')),
+    genericLines: buildLines(lines.filter(({ line }) => line.type === 'generic')),
+    symbols: buildSymbolsPath(otherPoints, frame, radius),
+    water: buildSymbolsPath(waterPoints, frame, radius),
+  };
+}
+
+function buildVisibleSplays(network: Network, view: MapView, frame: Frame): string {
+  const stations = findSplayStations(network, view, frame);
+  const splayCount = stations.reduce(
+    (sum, { index }) => sum + (network.splaysByStation[index]?.length ?? 0),
+    0,
+  );
+  return splayCount <= MAX_SPLAY_COUNT ? buildSplaysPath(network, stations, view, frame) : '';
+}
+
+/** Builds what lies within `frame`. The station named `currentStationName` always has a label. */
+export function buildScene(content: MapContent, frame: Frame, currentStationName: string): Scene {
+  const { network, view } = content;
+  const stations = findStationsInBounds(network, view, getFrameBounds(frame));
+  const isDetailed = frame.scale >= MIN_DETAIL_SCALE;
+  const hasDots = isDetailed && stations.length <= MAX_STATION_DOT_COUNT;
+  const closingLegs = getLoops(network).map((loop) => loop.closingLeg);
+  return {
+    paths: {
+      grid: buildGridPath(frame, network.options.lengthUnit),
+      splays: isDetailed ? buildVisibleSplays(network, view, frame) : '',
+      ...buildSketchPaths(content, frame),
+      centerline: buildTreePath(network, view, frame, MIN_STEP_POINTS),
+      closingLegs: buildLegsPath(closingLegs, view, frame),
+      stations: hasDots ? buildStationsPath(stations, view, frame) : '',
+    },
+    labels: layOutLabels(stations, view, frame, findConnectedStation(network, currentStationName)),
+  };
+}

@@ -1,0 +1,56 @@
+import type { Point, SketchPointKind } from '../survey/types';
+import type { PathBuilder } from './pathBuilder';
+
+interface SymbolStroke {
+  /** Nodes within a circle of radius 1, with y up. */
+  nodes: readonly (readonly [x: number, y: number])[];
+  isClosed?: boolean;
+  isSmooth?: boolean;
+}
+
+function createWave(y: number): SymbolStroke {
+  const heights = [-0.1, 0.1, 0.16, 0.1, -0.1, -0.16, -0.1, 0.1];
+  return { nodes: heights.map((height, index) => [index / 3.5 - 1, y + height]), isSmooth: true };
+}
+
+/** The edge of a shaft, with ticks that point down into it. */
+function createPitch(): SymbolStroke[] {
+  const directions = Array.from({ length: 8 }, (_, index) => {
+    const radians = (index * Math.PI) / 4;
+    return [Math.cos(radians), Math.sin(radians)] as const;
+  });
+  const ticks = directions.map(([x, y]): SymbolStroke => ({
+    nodes: [
+      [x, y],
+      [x * 0.55, y * 0.55],
+    ],
+  }));
+  return [{ nodes: directions, isClosed: true, isSmooth: true }, ...ticks];
+}
+
+// prettier-ignore
+const SYMBOL_STROKES: Record<SketchPointKind, readonly SymbolStroke[]> = {
+  boulder: [
+    { nodes: [[-0.85, -0.45], [-0.7, 0.5], [0.15, 0.85], [0.9, 0.15], [0.45, -0.75]], isClosed: true },
+  ],
+  water: [createWave(0.35), createWave(-0.35)],
+  pitch: createPitch(),
+  entrance: [{ nodes: [[-0.85, -0.7], [0, 0.95], [0.85, -0.7]], isClosed: true }],
+};
+
+/** Adds the outline of a point symbol of `radiusMetres` about `center`. */
+export function addSymbol(
+  path: PathBuilder,
+  kind: SketchPointKind,
+  center: Point,
+  radiusMetres: number,
+): void {
+  for (const { nodes, isClosed = false, isSmooth } of SYMBOL_STROKES[kind]) {
+    const points = nodes.map(([x, y]) => ({
+      x: center.x + x * radiusMetres,
+      y: center.y + y * radiusMetres,
+    }));
+    if (isSmooth) path.addCurve(points, isClosed);
+    else path.addPolyline(points, isClosed);
+  }
+}

@@ -1,0 +1,44 @@
+import { getCenterlineLayout } from '../drawing/centerline';
+import { buildThumbnailPath, getThumbnailFrame } from '../drawing/thumbnail';
+import { hasBacksight } from '../survey/backsights';
+import { getLoops } from '../survey/loops';
+import { memoizeWeakly } from '../survey/memoize';
+import type { Network } from '../survey/networkTypes';
+import { getStatistics } from '../survey/statistics';
+import type { BacksightTolerances } from '../survey/types';
+
+/** What the survey list shows of a survey's shots: a cache that `getSummary` can rebuild. */
+export interface SurveySummary {
+  stationCount: number;
+  shotCount: number;
+  totalLengthMetres: number;
+  loopErrorPcts: readonly number[];
+  thumbnailPath: string;
+  /** The tolerances that the figures depend on; null if no leg has a backsight. */
+  tolerances: BacksightTolerances | null;
+}
+
+export const getSummary = memoizeWeakly((network: Network): SurveySummary => {
+  const { stationCount, shotCount, totalLength } = getStatistics(network);
+  const { azTol, incTol } = network.options;
+  const frame = getThumbnailFrame(getCenterlineLayout(network, 'plan').bounds);
+  const dependsOnTolerances = network.legs.some((leg) => leg.shots.some(hasBacksight));
+  return {
+    stationCount,
+    shotCount,
+    totalLengthMetres: totalLength,
+    loopErrorPcts: getLoops(network).map((loop) => loop.errorPct),
+    thumbnailPath: buildThumbnailPath(network, frame),
+    tolerances: dependsOnTolerances ? { azTol, incTol } : null,
+  };
+});
+
+export function isSummaryStale(
+  { tolerances }: SurveySummary,
+  current: BacksightTolerances,
+): boolean {
+  return (
+    tolerances !== null &&
+    (tolerances.azTol !== current.azTol || tolerances.incTol !== current.incTol)
+  );
+}

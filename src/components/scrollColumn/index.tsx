@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { GUTTER } from '../../assets/theme';
+import { screenStyles } from '../screen';
+
+/** For every scroll view and list. The system's overscroll glow and scroll bar cannot be red. */
+export const SCROLL_PROPS = {
+  overScrollMode: 'never',
+  showsVerticalScrollIndicator: false,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+} as const satisfies ScrollViewProps;
+
+/** The scrolling body of a screen. */
+export function ScrollColumn({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  return (
+    <ScrollView
+      {...SCROLL_PROPS}
+      contentContainerStyle={[screenStyles.column, styles.content, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingTop: 6, paddingBottom: GUTTER },
+});

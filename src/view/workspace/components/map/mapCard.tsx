@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Palette } from '../../../../assets/theme';
+import { AppText } from '../../../../components/appText';
+import { Card } from '../../../../components/card';
+import { RoundButton } from '../../../../components/roundButton';
+import { useAnnouncement } from '../../../../hook/useAnnouncement';
+import { useBackInterceptor } from '../../../../hook/useBackInterceptor';
+import { createStylesHook } from '../../../../hook/useTheme';
+
+interface MapCardProps {
+  title: string;
+  titleColor?: keyof Palette;
+  detail: string;
+  /** Shown between the text and the close button. */
+  action?: ReactNode;
+  children?: ReactNode;
+  onClose(): void;
+}
+
+/** Floats over the map and describes what is selected on it. */
+export function MapCard(props: MapCardProps): ReactNode {
+  const { title, titleColor, detail, action, children, onClose } = props;
+  const styles = useStyles();
+  useBackInterceptor(true, onClose);
+  useAnnouncement(`${title}, ${detail}`);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="heading" color={titleColor} numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {detail}
+          </AppText>
+        </View>
+        {action}
+        <RoundButton icon="close" label="Close" variant="plain" onPress={onClose} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { gap: 4, padding: 6, borderColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, paddingHorizontal: 8 },
+}));

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { AppText } from '../../../../components/appText';
+import { useTheme } from '../../../../hook/useTheme';
+
+export function NorthArrow(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View accessible aria-label="North is up" style={styles.arrow}>
+      <Svg width={14} height={18}>
+        <Path
+          d="M7 1.5L12.5 16.5L7 12.5L1.5 16.5Z"
+          fill="none"
+          stroke={colors.secondaryText}
+          strokeWidth={1.3}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <AppText variant="small" color="secondaryText">
+        N
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  arrow: { width: 28, alignItems: 'center', pointerEvents: 'none' },
+});

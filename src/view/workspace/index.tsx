@@ -1,0 +1,48 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Header } from '../../components/header';
+import { Screen } from '../../components/screen';
+import { useAppSelector } from '../../hook/useStore';
+import type { RootState } from '../../redux/rootReducer';
+import { selectNetwork, selectSurveyInfo } from '../../redux/selectors';
+import { formatCount, formatLength } from '../../survey/numberText';
+import { getTotalLength } from '../../survey/statistics';
+import { SurveyMap } from './components/map';
+import { ShotEntryPanel, ShotEntryProvider, ShotEntryStatus } from './components/shotEntry';
+
+/** From this window width, in points, the entry panel sits beside the map. */
+const MIN_SIDE_PANEL_WINDOW_WIDTH = 600;
+
+function selectSubtitle(state: RootState): string {
+  const network = selectNetwork(state);
+  const length = formatLength(getTotalLength(network), network.options.lengthUnit);
+  return `${formatCount(network.stations.length, 'station')} · ${length}`;
+}
+
+export function WorkspaceScreen(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const name = useAppSelector((state) => selectSurveyInfo(state).name);
+  const subtitle = useAppSelector(selectSubtitle);
+  const hasSidePanel = useWindowDimensions().width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
+
+  return (
+    <Screen hasBottomBar>
+      <ShotEntryProvider>
+        <View style={[styles.fill, hasSidePanel && styles.row]}>
+          <View style={styles.fill}>
+            <Header title={name} subtitle={subtitle} hasMenu />
+            <SurveyMap footer={<ShotEntryStatus />} />
+          </View>
+          <ShotEntryPanel isBesideMap={hasSidePanel} />
+        </View>
+      </ShotEntryProvider>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+});

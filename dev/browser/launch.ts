@@ -1,0 +1,58 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { type Browser, chromium } from 'playwright-core';
+
+import type { Settings, Survey } from '../../src/survey/types';
+import { PREVIEW_DIRECTORY } from './buildPreview';
+import { PreviewApp } from './previewApp';
+
+export const SCREENS = {
+  small: { width: 360, height: 640, insets: { top: 24 } },
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
+  tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
+};
+
+export type ScreenName = keyof typeof SCREENS;
+
+export interface AppOptions {
+  surveys?: Survey[];
+  settings?: Partial<Settings>;
+  screen?: ScreenName;
+  pixelRatio?: number;
+}
+
+/** Launches the Chromium named by `CHROMIUM_PATH`, or else the one on `PATH`. */
+export function launchBrowser(): Promise<Browser> {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  // Subpixel text has coloured fringes that a phone does not draw.
+  return chromium.launch({ executablePath, args: ['--disable-lcd-text', '--disable-gpu'] });
+}
+
+/** Opens the built preview as a new install on a touch screen. Its files are read from disk. */
+export async function openApp(browser: Browser, options: AppOptions = {}): Promise<PreviewApp> {
+  const { surveys, settings, screen = 'phone', pixelRatio = 2 } = options;
+  const { width, height, insets } = SCREENS[screen];
+  const context = await browser.newContext({
+    viewport: { width, height },
+    deviceScaleFactor: pixelRatio,
+    hasTouch: true,
+    isMobile: true,
+  });
+  context.setDefaultTimeout(30_000);
+  await context.route('http://localhost/**', (route) => {
+    const { pathname } = new URL(route.request().url());
+    const contentType = pathname.endsWith('.bundle') ? 'text/javascript' : undefined;
+    return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, pathname), contentType });
+  });
+  const seedJson = JSON.stringify(JSON.stringify({ surveys, settings }));
+  await context.addInitScript(`window.previewSeed = JSON.parse(${seedJson});`);
+
+  const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const app = new PreviewApp(page, session);
+  await page.goto('http://localhost/index.html');
+  return app;
+}

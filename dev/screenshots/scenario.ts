@@ -1,0 +1,30 @@
+import type { Browser } from 'playwright-core';
+
+import type { NightMode, Survey } from '../../src/survey/types';
+import { openApp, type ScreenName } from '../browser/launch';
+import type { PreviewApp } from '../browser/previewApp';
+
+/** One screen in one state, and the touches that reach it from a fresh start. */
+export interface Scenario {
+  name: string;
+  surveys?: Survey[];
+  /** Captured in landscape and on a tablet too. */
+  hasWideLayout?: boolean;
+  reach(app: PreviewApp): Promise<void>;
+}
+
+export async function openScenario(
+  browser: Browser,
+  scenario: Scenario,
+  nightMode: NightMode,
+  screen: ScreenName,
+): Promise<PreviewApp> {
+  const app = await openApp(browser, {
+    surveys: scenario.surveys,
+    settings: { nightMode },
+    screen,
+  });
+  await scenario.reach(app);
+  await app.waitUntilSettled();
+  return app;
+}

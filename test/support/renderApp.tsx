@@ -64,5 +64,7 @@ export async function renderWorkspace(survey: Survey, settings?: Partial<Setting
 
 export async function openMenuItem(label: string) {
   await press('Menu');
-  await press(label);
+  // The drawer reveals itself through animated props, which the test renderer does not apply.
+  await fireEvent.press(screen.getAllByLabelText(label, { includeHiddenElements: true }).at(-1)!);
+  await advanceTime();
 }

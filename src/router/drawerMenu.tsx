@@ -1,5 +1,9 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  type StackActionType,
+} from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +29,14 @@ const MENU_ITEMS: { routeName: RouteName; label: string; icon: IconName }[] = [
   { routeName: 'Settings', label: 'Settings', icon: 'settings-outline' },
 ];
 
+/** Keeps at most one menu screen above the workspace, so that Back always leads to the map. */
+function getStackAction(routeName: RouteName, currentRouteName?: string): StackActionType {
+  if (routeName === 'Workspace') return StackActions.popTo(routeName);
+  return currentRouteName === 'Workspace'
+    ? StackActions.push(routeName)
+    : StackActions.replace(routeName);
+}
+
 export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,13 +47,12 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
   const [stackRoute] = state.routes;
   const currentRouteName = getFocusedRouteNameFromRoute(stackRoute);
 
-  /** Keeps at most one menu screen above the workspace, so that Back always leads to the map. */
   function openRoute(routeName: RouteName): void {
     navigation.closeDrawer();
     if (routeName === currentRouteName) return;
-    if (routeName === 'Workspace') navigation.dispatch(StackActions.popTo(routeName));
-    else if (currentRouteName === 'Workspace') navigation.dispatch(StackActions.push(routeName));
-    else navigation.dispatch(StackActions.replace(routeName));
+    // The stack is a child of this navigator, so the action has to name it.
+    const target = stackRoute.state?.key;
+    navigation.dispatch({ ...getStackAction(routeName, currentRouteName), target });
   }
 
   const padding = {

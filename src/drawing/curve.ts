@@ -57,3 +57,67 @@ export function buildCurve(nodes: readonly Point[], isClosed: boolean): CurveSeg
   }
   return segments;
 }
+
+/** A drawn line. A position on it runs from 0 to `segments.length`; node `n` is at position `n`. */
+export interface Curve {
+  nodes: readonly Point[];
+  segments: readonly CurveSegment[];
+  isClosed: boolean;
+}
+
+/** A stretch of a curve, between two positions. */
+export interface CurveInterval {
+  start: number;
+  end: number;
+}
+
+export function createCurve(nodes: readonly Point[], isClosed: boolean): Curve {
+  return { nodes, segments: buildCurve(nodes, isClosed), isClosed };
+}
+
+/** Returns the point at `position`. On a closed curve, positions beyond the end wrap around. */
+export function getCurvePoint({ nodes, segments }: Curve, position: number): Point {
+  const wholePart = Math.floor(position);
+  const start = nodes[wholePart % nodes.length];
+  const t = position - wholePart;
+  if (t === 0) return start;
+
+  const { control1, control2, end } = segments[wholePart % nodes.length];
+  const u = 1 - t;
+  const weight0 = u * u * u;
+  const weight1 = 3 * u * u * t;
+  const weight2 = 3 * u * t * t;
+  const weight3 = t * t * t;
+  return {
+    x: weight0 * start.x + weight1 * control1.x + weight2 * control2.x + weight3 * end.x,
+    y: weight0 * start.y + weight1 * control1.y + weight2 * control2.y + weight3 * end.y,
+  };
+}
+
+/** Returns an upper bound of the distance covered per unit of position within segment `index`. */
+export function getMaxCurveSpeed({ nodes, segments }: Curve, index: number): number {
+  const { control1, control2, end } = segments[index];
+  return Math.max(getDistance(nodes[index], end), 3 * getDistance(control1, control2));
+}
+
+/** Returns `stepCount + 1` points at evenly spaced positions, both ends of the interval included. */
+export function sampleCurve(
+  curve: Curve,
+  { start, end }: CurveInterval,
+  stepCount: number,
+): Point[] {
+  const points: Point[] = [];
+  for (let step = 0; step < stepCount; step++) {
+    points.push(getCurvePoint(curve, start + ((end - start) * step) / stepCount));
+  }
+  points.push(getCurvePoint(curve, end));
+  return points;
+}
+
+/** Returns eight nodes whose closed curve is a circle. */
+export function getCircleNodes(center: Point, radius: number): Point[] {
+  return Array.from({ length: 8 }, (_, index) => ({
+    x: center.x + radius * Math.cos((index * Math.PI) / 4),
+    y: center.y + radius * Math.sin((index * Math.PI) / 4),
+  }));
+}

@@ -1,4 +1,5 @@
 import type { Point, SketchPointKind } from '../survey/types';
+import { getCircleNodes } from './curve';
 import type { PathBuilder } from './pathBuilder';
 
 interface SymbolStroke {
@@ -9,16 +10,13 @@ interface SymbolStroke {
 }
 
 function createWave(y: number): SymbolStroke {
-  const heights = [-0.1, 0.1, 0.16, 0.1, -0.1, -0.16, -0.1, 0.1];
-  return { nodes: heights.map((height, index) => [index / 3.5 - 1, y + height]), isSmooth: true };
+  const heights = [0, 0.14, 0.2, 0.14, 0, -0.14, -0.2, -0.14, 0];
+  return { nodes: heights.map((height, index) => [index / 4 - 1, y + height]), isSmooth: true };
 }
 
 /** The edge of a shaft, with ticks that point down into it. */
 function createPitch(): SymbolStroke[] {
-  const directions = Array.from({ length: 8 }, (_, index) => {
-    const radians = (index * Math.PI) / 4;
-    return [Math.cos(radians), Math.sin(radians)] as const;
-  });
+  const directions = getCircleNodes({ x: 0, y: 0 }, 1).map(({ x, y }) => [x, y] as const);
   const ticks = directions.map(([x, y]): SymbolStroke => ({
     nodes: [
       [x, y],

@@ -1,25 +1,71 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { MapHighlight } from '../drawing/highlight';
-import type { MapView } from '../survey/types';
+import type { MapSelection } from '../drawing/selection';
+import type { MapView, SketchLineType, SketchPointKind } from '../survey/types';
 import { surveyActivated } from './actions';
+
+export type SketchTool = SketchLineType | 'point' | 'select' | 'erase';
 
 export interface MapState {
   view: MapView;
   highlight: MapHighlight | null;
+  selection: MapSelection | null;
+  /** True while a drag anywhere moves the whole selected line. */
+  isMovingLine: boolean;
+  isSketching: boolean;
+  tool: SketchTool;
+  pointKind: SketchPointKind;
 }
 
-const initialState: MapState = { view: 'plan', highlight: null };
+const initialState: MapState = {
+  view: 'plan',
+  highlight: null,
+  selection: null,
+  isMovingLine: false,
+  isSketching: false,
+  tool: 'wall',
+  pointKind: 'boulder',
+};
+
+function setSelection(state: MapState, selection: MapSelection | null): void {
+  state.selection = selection;
+  state.isMovingLine = false;
+}
 
 export const mapSlice = createSlice({
   name: 'map',
   initialState,
   reducers: {
-    mapViewChanged(state, action: PayloadAction<MapView>) {
-      state.view = action.payload;
+    mapViewChanged(state, { payload: view }: PayloadAction<MapView>) {
+      // A station is in both views; a line or a point is in one.
+      if (view !== state.view && state.selection?.kind !== 'station') setSelection(state, null);
+      state.view = view;
     },
-    highlightChanged(state, action: PayloadAction<MapHighlight | null>) {
-      state.highlight = action.payload;
+    highlightChanged(state, { payload: highlight }: PayloadAction<MapHighlight | null>) {
+      state.highlight = highlight;
+      if (!highlight) return;
+      state.isSketching = false;
+      setSelection(state, null);
+    },
+    selectionChanged(state, action: PayloadAction<MapSelection | null>) {
+      state.highlight = null;
+      setSelection(state, action.payload);
+    },
+    lineMovingToggled(state) {
+      state.isMovingLine = !state.isMovingLine;
+    },
+    sketchModeChanged(state, action: PayloadAction<boolean>) {
+      state.isSketching = action.payload;
+      state.highlight = null;
+      setSelection(state, null);
+    },
+    toolChanged(state, { payload: tool }: PayloadAction<SketchTool>) {
+      if (tool !== state.tool) setSelection(state, null);
+      state.tool = tool;
+    },
+    pointKindChanged(state, action: PayloadAction<SketchPointKind>) {
+      state.pointKind = action.payload;
     },
   },
   extraReducers: (builder) => {
@@ -27,4 +73,12 @@ export const mapSlice = createSlice({
   },
 });
 
-export const { mapViewChanged, highlightChanged } = mapSlice.actions;
+export const {
+  mapViewChanged,
+  highlightChanged,
+  selectionChanged,
+  lineMovingToggled,
+  sketchModeChanged,
+  toolChanged,
+  pointKindChanged,
+} = mapSlice.actions;

@@ -15,7 +15,7 @@ import { getClosingOffset, offsetClosure } from './loopLegs';
 import type { Candidate, Correction, LoopLeg } from './types';
 
 /** True if the editor would save `corrected` as it stands. */
-export function isValidCorrection(shot: ShotValues, corrected: ShotValues, units: Units): boolean {
+function isValidCorrection(shot: ShotValues, corrected: ShotValues, units: Units): boolean {
   // A vertical shot with a blank azimuth stores 0, which is no direction to tilt it towards.
   const lacksAzimuth = isVertical(shot.inclination, units.angleUnit) && shot.azimuth === 0;
   if (lacksAzimuth && !isVertical(corrected.inclination, units.angleUnit)) return false;
@@ -33,26 +33,26 @@ function listShotCandidates(
   const share = correctedShotCount / leg.shots.length;
   const vector = share === 1 ? leg.vector : computeVectorAlongLeg(shot, leg, options);
 
-  function buildCandidate(correction: Correction, alternativeCount: number): Candidate {
+  function buildCandidate(correction: Correction): Candidate {
     const corrected = computeVectorAlongLeg(applyCorrection(shot, correction), leg, options);
     const legOffset = scaleVector(subtractVectors(corrected, vector), share);
     const addedLengthMetres = getMagnitude(addVectors(leg.vector, legOffset)) - leg.lengthMetres;
     const closure = offsetClosure(loop, legOffset, direction, addedLengthMetres);
-    return { shot, correction, correctedShotCount, closure, leg, legOffset, alternativeCount };
+    return { shot, correction, correctedShotCount, closure, leg, legOffset, alternativeCount: 1 };
   }
 
   const idealVector = addVectors(vector, scaleVector(getClosingOffset(loop, direction), 1 / share));
   const shotDirection = shot.fromName === leg.from.name ? 1 : -1;
   const fits = fitReadings(shot, scaleVector(idealVector, shotDirection), options);
 
-  const candidates = [buildCandidate({ kind: 'backwards' }, 1)];
+  const candidates = [buildCandidate({ kind: 'backwards' })];
   for (const field of READING_FIELDS) {
-    const fit = buildCandidate({ kind: 'wrongReading', field, value: fits[field] }, 1);
+    const fit = buildCandidate({ kind: 'wrongReading', field, value: fits[field] });
     // No other value of this reading closes the loop better than the fitted one.
     if (!halvesMisclosure(fit, loop)) continue;
     candidates.push(fit);
     for (const correction of listCommonCorrections(shot, field, options)) {
-      candidates.push(buildCandidate(correction, 1));
+      candidates.push(buildCandidate(correction));
     }
   }
   return candidates.filter(

@@ -1,0 +1,155 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
+
+import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS } from '../../assets/theme';
+import { createStylesHook, useTheme } from '../../hook/useTheme';
+import type { Cursor } from '../../survey/draftInput';
+import { SHOT_FIELD_LABELS, type ShotField } from '../../survey/validation';
+import { AppText } from '../appText';
+import { Icon } from '../icon';
+import { useThemedInputProps } from '../textField';
+import { CELL_PADDING } from './key';
+import type { ShotFormState } from './useShotForm';
+
+interface ShotInputProps extends Pick<ShotFormState, 'sendInput' | 'pressEnter'> {
+  field: ShotField;
+  /** The visible label, which may be abbreviated. */
+  label: string;
+  text: string;
+  /** Present while the keypad types into this field. */
+  cursor?: Cursor;
+  error?: string;
+  hasWarning: boolean;
+  /** Makes the field read-only and empty, and says why. */
+  disabledText?: string;
+  isNarrow?: boolean;
+  flex?: number;
+}
+
+const FONT_SIZE = 19;
+const MIN_FONT_SIZE = 11;
+/** The width of a tabular digit in Inter SemiBold, in ems. */
+const DIGIT_WIDTH = 0.65;
+const PADDING = { normal: 10, narrow: 6 };
+
+/** Returns the largest font size, up to the user's own, at which `text` fits in `width`. */
+function fitFontSize(text: string, width: number, fontScale: number): number {
+  const preferredSize = FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
+  const widthInDigits = text.length - (text.includes('.') ? 0.5 : 0);
+  return Math.max(MIN_FONT_SIZE, Math.min(preferredSize, width / (widthInDigits * DIGIT_WIDTH)));
+}
+
+/** A real text input, for screen readers and hardware keyboards, that opens no system keyboard. */
+export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNode {
+  const { field, label, cursor, error, hasWarning, disabledText, sendInput, flex = 1 } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const themedProps = useThemedInputProps();
+  const { fontScale } = useWindowDimensions();
+  const isScreenFocused = useIsFocused();
+  const input = useRef<TextInput>(null);
+  const [width, setWidth] = useState(Infinity);
+
+  useEffect(() => {
+    if (cursor && isScreenFocused) input.current?.focus();
+  }, [cursor, isScreenFocused]);
+
+  const isEditable = disabledText === undefined;
+  const text = isEditable ? props.text : '';
+  const padding = props.isNarrow ? PADDING.narrow : PADDING.normal;
+  const fontSize = fitFontSize(disabledText ?? text, Math.max(width - 2 * padding, 1), fontScale);
+  const selectField = (): void => sendInput({ type: 'focusField', field });
+
+  return (
+    <View style={{ flex }}>
+      <View
+        style={styles.field}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onTouchEnd={cursor && selectField}
+      >
+        <TextInput
+          {...themedProps}
+          ref={input}
+          aria-label={SHOT_FIELD_LABELS[field]}
+          accessibilityHint={error}
+          value={text}
+          placeholder={disabledText}
+          editable={isEditable}
+          // The keypad edits only at the end of the text, so the caret stays there.
+          selection={
+            cursor && { start: cursor.typedText === text ? text.length : 0, end: text.length }
+          }
+          selectTextOnFocus={!cursor && text !== ''}
+          // Android paints this colour opaque behind the text.
+          selectionColor={Platform.OS === 'android' ? colors.border : colors.accent}
+          showSoftInputOnFocus={false}
+          contextMenuHidden
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          allowFontScaling={false}
+          submitBehavior="submit"
+          onFocus={!cursor && isEditable ? selectField : undefined}
+          onChangeText={(nextText) => sendInput({ type: 'setText', field, text: nextText })}
+          onSubmitEditing={props.pressEnter}
+          style={[styles.input, { fontSize, paddingHorizontal: padding }]}
+        />
+        <View
+          aria-hidden
+          style={[
+            styles.frame,
+            { paddingLeft: padding - 2 },
+            !cursor && styles.idle,
+            cursor && styles.focused,
+            hasWarning && (cursor ? styles.focusedWarning : styles.warning),
+            error !== undefined && styles.invalid,
+          ]}
+        >
+          <AppText
+            variant="small"
+            color={error === undefined ? 'secondaryText' : 'danger'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+          {error !== undefined && <Icon name="alert-circle" size={14} color="danger" />}
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  field: { flex: 1, margin: CELL_PADDING, borderRadius: RADIUS, backgroundColor: colors.surface },
+  input: {
+    flex: 1,
+    width: '100%',
+    paddingTop: 17,
+    paddingBottom: 0,
+    borderRadius: RADIUS,
+    color: colors.text,
+    fontFamily: FONT_FAMILY.semiBold,
+    fontVariant: ['tabular-nums'],
+  },
+  frame: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 2,
+    paddingTop: 3,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    pointerEvents: 'none',
+  },
+  idle: { borderColor: 'transparent' },
+  focused: { borderColor: colors.accent },
+  warning: { borderColor: colors.warning, borderStyle: 'dashed' },
+  focusedWarning: { borderColor: colors.warning },
+  invalid: { borderColor: colors.danger },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getFieldKeys, type ShotText } from '../../dev/browser/shotKeys';
+import { advanceTime } from './renderApp';
+
+/** Returns the topmost field or key with this accessible name. */
+export function getFormControl(name: string) {
+  return screen.getAllByLabelText(name).at(-1)!;
+}
+
+/** Presses the keys with no time between them. */
+export async function pressKeys(...keyNames: string[]) {
+  for (const name of keyNames) await fireEvent.press(getFormControl(name));
+}
+
+/** Taps a field. The touch selects a field that has the focus already. */
+export async function focusField(label: string) {
+  await fireEvent(getFormControl(label), 'touchEnd');
+  await fireEvent(getFormControl(label), 'focus');
+}
+
+/** Types `shot` on the keypad of the entry panel or the editor. Turns Back on if `shot` needs it. */
+export async function typeShot(shot: ShotText) {
+  for (const { label, keyNames } of getFieldKeys(shot)) {
+    if (screen.queryAllByLabelText(label).length === 0) await pressKeys('Back');
+    await focusField(label);
+    await pressKeys(...keyNames);
+  }
+}
+
+export async function enterShot(shot: ShotText) {
+  await typeShot(shot);
+  await pressKeys('Add');
+  await advanceTime();
+}

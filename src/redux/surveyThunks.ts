@@ -52,10 +52,12 @@ export function importSurvey(survey: Survey): AppThunk {
   return storeSurvey(survey, survey.info.updatedAt);
 }
 
-/** Stores a survey read from a transfer file under a new id. */
-export function importSurveyAsCopy(survey: Survey): AppThunk {
+/** Stores a survey read from a transfer file under a new id, and returns that id. */
+export function importSurveyAsCopy(survey: Survey): AppThunk<string> {
   return (dispatch, _getState, { createId }) => {
-    dispatch(importSurvey({ ...survey, info: { ...survey.info, id: createId() } }));
+    const id = createId();
+    dispatch(importSurvey({ ...survey, info: { ...survey.info, id } }));
+    return id;
   };
 }
 

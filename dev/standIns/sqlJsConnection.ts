@@ -1,6 +1,7 @@
 import type { Database } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '../../src/db/connection';
+import { runInTransaction } from './transaction';
 
 /**
  * Presents a sql.js database as expo-sqlite presents its own. `onCommit` runs after each
@@ -25,14 +26,7 @@ export function createSqlJsConnection(
       return rows;
     },
     async withTransactionAsync(task) {
-      try {
-        await this.execAsync('BEGIN');
-        await task();
-        await this.execAsync('COMMIT');
-      } catch (error) {
-        await this.execAsync('ROLLBACK');
-        throw error;
-      }
+      await runInTransaction(this, task);
       await onCommit?.();
     },
     async closeAsync() {},

@@ -1,0 +1,36 @@
+import type { Loop } from '../survey/loops';
+import type { Shot } from '../survey/types';
+import { getPointBounds } from './bounds';
+import { buildLegsPath } from './centerline';
+import { traceLoop } from './highlight';
+import { PathBuilder } from './pathBuilder';
+import { getThumbnailFrame } from './thumbnail';
+
+export interface LoopThumbnailPaths {
+  /** The loop as measured, with its gap left open. */
+  loop: string;
+  /** The first leg of each passage that leaves the loop. */
+  branches: string;
+  /** The leg of the suspect shot; empty without one. */
+  suspect: string;
+}
+
+/** Builds a small plan of `loop`. Its cost depends on the loop's size, not on the cave's. */
+export function buildLoopThumbnail(loop: Loop, suspectShot?: Shot): LoopThumbnailPaths {
+  const points = traceLoop(loop, 'plan');
+  const frame = getThumbnailFrame(getPointBounds(points));
+  const loopPath = new PathBuilder(frame);
+  loopPath.addPolyline(points);
+
+  const suspectPath = new PathBuilder(frame);
+  const index = loop.legs.findIndex(({ shots }) => shots.some((shot) => shot === suspectShot));
+  if (index !== -1) suspectPath.addSegment(points[index], points[index + 1]);
+
+  const loopLegs = new Set(loop.legs);
+  const branches = loop.stations.flatMap(({ legs }) => legs.filter((leg) => !loopLegs.has(leg)));
+  return {
+    loop: loopPath.build(),
+    branches: buildLegsPath(branches, 'plan', frame),
+    suspect: suspectPath.build(),
+  };
+}

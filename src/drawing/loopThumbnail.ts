@@ -9,6 +9,8 @@ import { getThumbnailFrame } from './thumbnail';
 export interface LoopThumbnailPaths {
   /** The loop as measured, with its gap left open. */
   loop: string;
+  /** From where the closing leg ends as measured to the station that it should reach. */
+  gap: string;
   /** The first leg of each passage that leaves the loop. */
   branches: string;
   /** The leg of the suspect shot; empty without one. */
@@ -22,6 +24,9 @@ export function buildLoopThumbnail(loop: Loop, suspectShot?: Shot): LoopThumbnai
   const loopPath = new PathBuilder(frame);
   loopPath.addPolyline(points);
 
+  const gapPath = new PathBuilder(frame);
+  gapPath.addSegment(points[points.length - 1], points[0]);
+
   const suspectPath = new PathBuilder(frame);
   const index = loop.legs.findIndex(({ shots }) => shots.some((shot) => shot === suspectShot));
   if (index !== -1) suspectPath.addSegment(points[index], points[index + 1]);
@@ -30,6 +35,7 @@ export function buildLoopThumbnail(loop: Loop, suspectShot?: Shot): LoopThumbnai
   const branches = loop.stations.flatMap(({ legs }) => legs.filter((leg) => !loopLegs.has(leg)));
   return {
     loop: loopPath.build(),
+    gap: gapPath.build(),
     branches: buildLegsPath(branches, 'plan', frame),
     suspect: suspectPath.build(),
   };

@@ -14,7 +14,7 @@ export interface SuspectDescription {
 
 function formatReading(value: number, field: ReadingField, units: Units): string {
   const decimalCount = DIGIT_COUNTS[field].decimal;
-  if (field === 'length') return `${formatNumber(value, decimalCount)}\u00A0${units.lengthUnit}`;
+  if (field === 'length') return `${formatNumber(value, decimalCount)} ${units.lengthUnit}`;
   const format = field === 'inclination' ? formatSignedNumber : formatNumber;
   return format(value, decimalCount) + ANGLE_SYMBOL[units.angleUnit];
 }

@@ -43,6 +43,7 @@ function StatisticsCards({ network }: { network: Network }): ReactNode {
   const closureTolPct = useAppSelector((state) => state.settings.closureTolPct);
   const statistics = getStatistics(network);
   const { lengthUnit } = network.options;
+  const hasBadLoop = isAboveTolerance(statistics.worstClosurePct ?? 0, closureTolPct);
 
   function renderDistance(label: string, metres: number): ReactNode {
     const distance = convertLength(metres, 'm', lengthUnit);
@@ -50,9 +51,8 @@ function StatisticsCards({ network }: { network: Network }): ReactNode {
     return <FigureCard label={label} value={value} unit={lengthUnit} />;
   }
 
-  function renderClosure(label: string, errorPct: number | null): ReactNode {
+  function renderClosure(label: string, errorPct: number | null, warning?: string): ReactNode {
     if (errorPct === null) return <FigureCard label={label} value={null} />;
-    const warning = isAboveTolerance(errorPct, closureTolPct) ? 'above tolerance' : undefined;
     return (
       <FigureCard label={label} value={formatNumber(errorPct, 2)} unit="%" warning={warning} />
     );
@@ -71,7 +71,11 @@ function StatisticsCards({ network }: { network: Network }): ReactNode {
       </View>
       <View style={styles.row}>
         {renderClosure('Mean closure', statistics.meanClosurePct)}
-        {renderClosure('Worst closure', statistics.worstClosurePct)}
+        {renderClosure(
+          'Worst closure',
+          statistics.worstClosurePct,
+          hasBadLoop ? 'above tolerance' : undefined,
+        )}
       </View>
       <DepthChart network={network} />
     </ScrollColumn>

@@ -21,6 +21,7 @@ export function LoopThumbnail({ loop, color, suspectShot }: LoopThumbnailProps):
   return (
     <Thumbnail>
       <StrokePath data={paths.branches} color={colors.accent} width={1} />
+      <StrokePath data={paths.gap} color={colors.text} width={1} isDashed />
       <StrokePath data={paths.loop} color={colors[color]} width={2.2} />
       <StrokePath data={paths.suspect} color={colors[color]} width={5} />
     </Thumbnail>

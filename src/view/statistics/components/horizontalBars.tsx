@@ -21,9 +21,11 @@ interface HorizontalBarsProps {
 export function HorizontalBars({ values, width }: HorizontalBarsProps): ReactNode {
   const { colors } = useTheme();
   const height = values.length * ROW_HEIGHT;
-  const offset = (width - height) / 2;
+  // The turn is about the centre. Half a spacing more centres each bar in its row.
+  const left = (width - height) / 2;
+  const top = BAR_SPACING / 2 - left;
   return (
-    <View style={[styles.chart, { width: height, height: width, left: offset, top: -offset }]}>
+    <View style={[styles.chart, { width: height, height: width, left, top }]}>
       <BarChart
         data={values.map((value) => ({ value }))}
         maxValue={Math.max(...values)}
@@ -31,7 +33,7 @@ export function HorizontalBars({ values, width }: HorizontalBarsProps): ReactNod
         height={width}
         barWidth={BAR_THICKNESS}
         spacing={BAR_SPACING}
-        initialSpacing={BAR_SPACING / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderRadius={4}
         minHeight={2}

@@ -43,7 +43,7 @@ export function LengthCard({ network }: { network: Network }): ReactNode {
           <IconMessage
             icon="warning"
             color="warning"
-            message={`${formatCount(disconnectedCount, 'station')} disconnected. Shots there count above, but not in the depth, extents or loops.`}
+            message={`${formatCount(disconnectedCount, 'disconnected station')}: counted here, but left out of the figures below.`}
           />
         </View>
       )}

@@ -11,6 +11,7 @@ export const browserFilePicker: FilePicker = {
         resolve({
           sizeBytes: file.size,
           readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+          discard() {},
         });
       };
       input.click();

@@ -8,7 +8,9 @@ import { IconBadge } from '../iconBadge';
 import { ScrollColumn } from '../scrollColumn';
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
+  /** A picture to show in place of an icon. */
+  illustration?: ReactNode;
   tone?: 'accent' | 'danger';
   title: string;
   /** Says what to do next. */
@@ -18,10 +20,10 @@ interface EmptyStateProps {
 
 /** Fills a screen that has nothing to show, or that failed to load. */
 export function EmptyState(props: EmptyStateProps): ReactNode {
-  const { icon, tone = 'accent', title, message, buttons = [] } = props;
+  const { icon, illustration, tone = 'accent', title, message, buttons = [] } = props;
   return (
     <ScrollColumn contentContainerStyle={styles.container}>
-      <IconBadge icon={icon} color={tone} />
+      {icon ? <IconBadge icon={icon} color={tone} /> : illustration}
       <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
         {title}
       </AppText>

@@ -24,7 +24,12 @@ export function Screen({ children, hasBottomBar }: ScreenProps): ReactNode {
   };
   return (
     // Android is edge-to-edge, so it needs the same padding for the keyboard as iOS.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the bottom inset, which the negative offset takes back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <View style={[styles.screen, padding]}>
         <SaveFailureBanner />
         {children}

@@ -3,6 +3,7 @@ import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { GUTTER } from '../../assets/theme';
 import { screenStyles } from '../screen';
+import { FocusedFieldContext, useFieldScrolling } from './useFieldScrolling';
 
 /** For every scroll view and list. The system's overscroll glow and scroll bar cannot be red. */
 export const SCROLL_PROPS = {
@@ -14,12 +15,19 @@ export const SCROLL_PROPS = {
 
 /** The scrolling body of a screen. */
 export function ScrollColumn({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  const { scrollRef, setFocusedField, scrollToFocusedField, trackOffset } = useFieldScrolling();
   return (
-    <ScrollView
-      {...SCROLL_PROPS}
-      contentContainerStyle={[screenStyles.column, styles.content, contentContainerStyle]}
-      {...props}
-    />
+    <FocusedFieldContext value={setFocusedField}>
+      <ScrollView
+        {...SCROLL_PROPS}
+        ref={scrollRef}
+        onLayout={scrollToFocusedField}
+        onScroll={trackOffset}
+        scrollEventThrottle={16}
+        contentContainerStyle={[screenStyles.column, styles.content, contentContainerStyle]}
+        {...props}
+      />
+    </FocusedFieldContext>
   );
 }
 

@@ -1,3 +1,4 @@
+import { checkBlunderRates } from './checkBlunderRates';
 import { checkExpectedValues } from './checkExpectedValues';
 import { loadCaves } from './loadCaves';
 
@@ -8,7 +9,7 @@ if (!directory) {
 }
 
 const caves = loadCaves(directory);
-const failuresByCheck = [checkExpectedValues].map((check) => check(caves));
+const failuresByCheck = [checkExpectedValues, checkBlunderRates].map((check) => check(caves));
 for (const failure of failuresByCheck.flat()) console.error(failure);
 
 const failedCount = failuresByCheck.filter((failures) => failures.length > 0).length;

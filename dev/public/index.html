@@ -22,6 +22,11 @@
         outline: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* A phone takes this colour from the input's selectionColor. */
+      ::selection {
+        color: currentColor;
+        background: color-mix(in srgb, currentColor 25%, transparent);
+      }
     </style>
   </head>
   <body>

@@ -6,7 +6,7 @@ import { runInTransaction } from './transaction';
 /** Opens a native, file-backed SQLite database in Node, with its real journal and disk syncs. */
 export async function openFileConnection(filePath: string): Promise<SqlConnection> {
   const database = new Database(filePath);
-  return {
+  const connection: SqlConnection = {
     async execAsync(source) {
       database.exec(source);
     },
@@ -16,11 +16,10 @@ export async function openFileConnection(filePath: string): Promise<SqlConnectio
     async getAllAsync<T>(source: string, parameters: SqlValue[]) {
       return database.prepare(source).all(parameters) as T[];
     },
-    withTransactionAsync(task) {
-      return runInTransaction(this, task);
-    },
+    withTransactionAsync: (task) => runInTransaction(connection, task),
     async closeAsync() {
       database.close();
     },
   };
+  return connection;
 }

@@ -14,6 +14,8 @@ export interface SurveySummary {
   totalLengthMetres: number;
   loopErrorPcts: readonly number[];
   thumbnailPath: string;
+  /** Set by an edit. The list rebuilds the summary when it is next shown, so an edit need not. */
+  isOutdated: boolean;
   /** The tolerances that the figures depend on; null if no leg has a backsight. */
   tolerances: BacksightTolerances | null;
 }
@@ -29,16 +31,12 @@ export const getSummary = memoizeWeakly((network: Network): SurveySummary => {
     totalLengthMetres: totalLength,
     loopErrorPcts: getLoops(network).map((loop) => loop.errorPct),
     thumbnailPath: buildThumbnailPath(network, frame),
+    isOutdated: false,
     tolerances: dependsOnTolerances ? { azTol, incTol } : null,
   };
 });
 
-export function isSummaryStale(
-  { tolerances }: SurveySummary,
-  current: BacksightTolerances,
-): boolean {
-  return (
-    tolerances !== null &&
-    (tolerances.azTol !== current.azTol || tolerances.incTol !== current.incTol)
-  );
+export function isSummaryStale(summary: SurveySummary, current: BacksightTolerances): boolean {
+  const { azTol, incTol } = summary.tolerances ?? current;
+  return summary.isOutdated || azTol !== current.azTol || incTol !== current.incTol;
 }

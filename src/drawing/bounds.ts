@@ -27,7 +27,9 @@ export function includePoint(bounds: Bounds, x: number, y: number): void {
 
 export function getPointBounds(points: readonly Point[]): Bounds {
   const bounds = createEmptyBounds();
-  for (const { x, y } of points) includePoint(bounds, x, y);
+  for (let index = 0; index < points.length; index++) {
+    includePoint(bounds, points[index].x, points[index].y);
+  }
   return bounds;
 }
 

@@ -2,20 +2,23 @@ import { memoizeWeakly } from '../survey/memoize';
 import type { Leg, Network, Station } from '../survey/networkTypes';
 import { projectSplayEnds, projectStation } from '../survey/projection';
 import type { MapView, Point } from '../survey/types';
-import { type Bounds, containsPoint, expandBounds, getPointBounds } from './bounds';
+import { type Bounds, getPointBounds } from './bounds';
 import { PathBuilder } from './pathBuilder';
 import { type Frame, getFrameBounds, type Viewport } from './viewport';
 
 /** The connected stations of a network, projected in one view. */
 export interface CenterlineLayout {
   /** By `Station.index`. The entries of disconnected stations are the origin. */
-  positions: Point[];
+  positions: readonly Point[];
   bounds: Bounds;
 }
 
 function createLayoutGetter(view: MapView): (network: Network) => CenterlineLayout {
   return memoizeWeakly((network) => {
-    const positions = network.stations.map((station) => projectStation(station, view));
+    const { stations } = network;
+    // A station's own x and y are its position in plan.
+    const positions =
+      view === 'plan' ? stations : stations.map((station) => projectStation(station, view));
     return { positions, bounds: getPointBounds(positions) };
   });
 }
@@ -29,11 +32,18 @@ export function getCenterlineLayout(network: Network, view: MapView): Centerline
   return LAYOUT_GETTERS[view](network);
 }
 
-export function findStationsInBounds(network: Network, view: MapView, bounds: Bounds): Station[] {
+export function findStationsInBounds(
+  network: Network,
+  view: MapView,
+  bounds: Bounds,
+  candidates: readonly Station[] = network.connectedStations,
+): Station[] {
   const { positions } = getCenterlineLayout(network, view);
-  return network.connectedStations.filter(({ index }) =>
-    containsPoint(bounds, positions[index].x, positions[index].y),
-  );
+  const { minX, minY, maxX, maxY } = bounds;
+  return candidates.filter((station) => {
+    const { x, y } = positions[station.index];
+    return x >= minX && x <= maxX && y >= minY && y <= maxY;
+  });
 }
 
 function isSegmentOutside(start: Point, end: Point, bounds: Bounds): boolean {
@@ -61,24 +71,21 @@ export function buildTreePath(
   const path = new PathBuilder(frame);
   let penPosition: Point | null = null;
 
-  // A depth-first walk lets each passage continue the previous segment without a new "move".
-  const stack = network.connectedStations.slice(0, 1);
+  // In depth-first order, most segments continue the previous one and need no new "move".
+  const stations = network.connectedStations;
   const drawnPositions = positions.slice();
-  for (let station = stack.pop(); station; station = stack.pop()) {
-    const start = drawnPositions[station.index];
-    for (const leg of station.legs) {
-      if (leg.isClosing || leg === station.incomingLeg) continue;
-      const child = leg.from === station ? leg.to : leg.from;
-      const end = positions[child.index];
-      stack.push(child);
-      if (Math.abs(end.x - start.x) + Math.abs(end.y - start.y) < minStepMetres) {
-        drawnPositions[child.index] = start;
-      } else if (!isSegmentOutside(start, end, bounds)) {
-        if (penPosition !== start) path.moveTo(start.x, start.y);
-        path.lineTo(end.x, end.y);
-        penPosition = end;
-      }
+  for (let order = 1; order < stations.length; order++) {
+    const { index, parent } = stations[order];
+    const start = drawnPositions[(parent as Station).index];
+    const end = positions[index];
+    if (isSegmentOutside(start, end, bounds)) continue;
+    if (Math.abs(end.x - start.x) + Math.abs(end.y - start.y) < minStepMetres) {
+      drawnPositions[index] = start;
+      continue;
     }
+    if (penPosition !== start) path.moveTo(start.x, start.y);
+    path.lineTo(end.x, end.y);
+    penPosition = end;
   }
   return path.build();
 }
@@ -117,14 +124,4 @@ export function buildSplaysPath(
     for (const end of projectSplayEnds(network, station, view)) path.addSegment(start, end);
   }
   return path.build();
-}
-
-/** Splays of stations this far outside the frame, in metres, can still reach into it. */
-const SPLAY_REACH_METRES = 20;
-
-export function findSplayStations(network: Network, view: MapView, frame: Frame): Station[] {
-  const bounds = expandBounds(getFrameBounds(frame), SPLAY_REACH_METRES);
-  return findStationsInBounds(network, view, bounds).filter(
-    (station) => network.splaysByStation[station.index] !== undefined,
-  );
 }

@@ -1,6 +1,6 @@
 import { getLoops } from '../survey/loops';
 import { findConnectedStation } from '../survey/network';
-import type { Network } from '../survey/networkTypes';
+import type { Network, Station } from '../survey/networkTypes';
 import type { MapView, Survey } from '../survey/types';
 import { type Bounds, expandBounds, includePoint } from './bounds';
 import {
@@ -8,7 +8,6 @@ import {
   buildSplaysPath,
   buildStationsPath,
   buildTreePath,
-  findSplayStations,
   findStationsInBounds,
   getCenterlineLayout,
 } from './centerline';
@@ -20,7 +19,12 @@ import {
   type PositionedLine,
   UNBOUNDED,
 } from './sketchLayout';
-import { buildCurvesPath, buildSimplifiedPath, buildSymbolsPath } from './sketchPaths';
+import {
+  buildCurvesPath,
+  buildSimplifiedPath,
+  buildSymbolsPath,
+  planSimplification,
+} from './sketchPaths';
 import { type Frame, getFrameBounds, type Size, type Viewport } from './viewport';
 
 /** What a map shows, at any position and zoom. */
@@ -49,14 +53,15 @@ export interface Scene {
 const OVERSCAN = 0.25;
 const MAX_CANVAS_PIXEL_COUNT = 8_000_000;
 
+/** The splays of a station this far outside the frame, in metres, can still reach into it. */
+const SPLAY_REACH_METRES = 10;
+
 // Levels of detail. Together they hold a scene to about 10,000 vertices at any zoom.
 const MIN_DETAIL_SCALE = 1.5;
-const MAX_STATION_DOT_COUNT = 800;
-const MAX_SPLAY_COUNT = 2000;
-const MAX_CURVE_NODE_COUNT = 1500;
-const MAX_SIMPLIFIED_NODE_COUNT = 7000;
-const MAX_SYMBOL_COUNT = 300;
-const MIN_STEP_POINTS = 1;
+const MAX_DETAIL_STATION_COUNT = 800;
+const MAX_SPLAY_COUNT = 1200;
+const MAX_SYMBOL_COUNT = 150;
+const LEG_STEP_POINTS = { detail: 0.5, overview: 3 };
 const SYMBOL_RADIUS_POINTS = { min: 3, max: 9 };
 const SYMBOL_RADIUS_METRES = 0.9;
 
@@ -95,31 +100,17 @@ export function getSymbolRadiusPoints(scale: number): number {
   return Math.min(max, Math.max(min, SYMBOL_RADIUS_METRES * scale));
 }
 
-/** Returns the node spacing that fits `lines` in the vertex budget, or null if curves fit. */
-function getSimplificationStep(lines: readonly PositionedLine[], scale: number): number | null {
-  let nodeCount = 0;
-  let estimatedLength = 0;
-  for (const { line, bounds } of lines) {
-    nodeCount += line.points.length;
-    estimatedLength += bounds.maxX - bounds.minX + bounds.maxY - bounds.minY;
-  }
-  if (nodeCount <= MAX_CURVE_NODE_COUNT) return null;
-  const budgetStep =
-    nodeCount > MAX_SIMPLIFIED_NODE_COUNT ? estimatedLength / MAX_SIMPLIFIED_NODE_COUNT : 0;
-  return Math.max(MIN_STEP_POINTS / scale, budgetStep);
-}
-
 function buildSketchPaths(
   { network, view, sketchLines, sketchPoints }: MapContent,
   frame: Frame,
 ): Pick<Scene['paths'], 'walls' | 'genericLines' | 'symbols' | 'water'> {
   const area = expandBounds(getFrameBounds(frame), SYMBOL_RADIUS_POINTS.max / frame.scale);
   const lines = findLinesInBounds(sketchLines, network, view, area);
-  const stepMetres = getSimplificationStep(lines, frame.scale);
+  const simplification = planSimplification(lines, frame.scale);
   const buildLines = (subset: PositionedLine[]): string =>
-    stepMetres === null
+    simplification === null
       ? buildCurvesPath(subset, frame)
-      : buildSimplifiedPath(subset, frame, stepMetres);
+      : buildSimplifiedPath(subset, frame, simplification);
 
   const pointsInArea = findPointsInBounds(sketchPoints, network, view, area);
   const points = pointsInArea.length <= MAX_SYMBOL_COUNT ? pointsInArea : [];
@@ -134,8 +125,11 @@ function buildSketchPaths(
   };
 }
 
-function buildVisibleSplays(network: Network, view: MapView, frame: Frame): string {
-  const stations = findSplayStations(network, view, frame);
+function buildVisibleSplays(
+  { network, view }: MapContent,
+  stations: readonly Station[],
+  frame: Frame,
+): string {
   const splayCount = stations.reduce(
     (sum, { index }) => sum + (network.splaysByStation[index]?.length ?? 0),
     0,
@@ -146,18 +140,28 @@ function buildVisibleSplays(network: Network, view: MapView, frame: Frame): stri
 /** Builds what lies within `frame`. The station named `currentStationName` always has a label. */
 export function buildScene(content: MapContent, frame: Frame, currentStationName: string): Scene {
   const { network, view } = content;
-  const stations = findStationsInBounds(network, view, getFrameBounds(frame));
-  const isDetailed = frame.scale >= MIN_DETAIL_SCALE;
-  const hasDots = isDetailed && stations.length <= MAX_STATION_DOT_COUNT;
+  const bounds = getFrameBounds(frame);
+  const nearStations = findStationsInBounds(
+    network,
+    view,
+    expandBounds(bounds, SPLAY_REACH_METRES),
+  );
+  const stations = findStationsInBounds(network, view, bounds, nearStations);
+  const isDetailed = frame.scale >= MIN_DETAIL_SCALE && stations.length <= MAX_DETAIL_STATION_COUNT;
   const closingLegs = getLoops(network).map((loop) => loop.closingLeg);
   return {
     paths: {
       grid: buildGridPath(frame, network.options.lengthUnit),
-      splays: isDetailed ? buildVisibleSplays(network, view, frame) : '',
+      splays: isDetailed ? buildVisibleSplays(content, nearStations, frame) : '',
       ...buildSketchPaths(content, frame),
-      centerline: buildTreePath(network, view, frame, MIN_STEP_POINTS),
+      centerline: buildTreePath(
+        network,
+        view,
+        frame,
+        LEG_STEP_POINTS[isDetailed ? 'detail' : 'overview'],
+      ),
       closingLegs: buildLegsPath(closingLegs, view, frame),
-      stations: hasDots ? buildStationsPath(stations, view, frame) : '',
+      stations: isDetailed ? buildStationsPath(stations, view, frame) : '',
     },
     labels: layOutLabels(stations, view, frame, findConnectedStation(network, currentStationName)),
   };

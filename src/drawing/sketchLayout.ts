@@ -2,7 +2,7 @@ import { getAnchorPosition } from '../survey/anchoring';
 import { memoizeWeakly } from '../survey/memoize';
 import type { Network } from '../survey/networkTypes';
 import type { MapView, Offset, Point, SketchLine, SketchPoint } from '../survey/types';
-import { type Bounds, containsPoint, intersectsBounds } from './bounds';
+import { type Bounds, containsPoint } from './bounds';
 
 /** A line that is drawn, with its current position on the map. */
 export interface PositionedLine {
@@ -47,13 +47,16 @@ export function findLinesInBounds(
   area: Bounds,
 ): PositionedLine[] {
   const found: PositionedLine[] = [];
-  for (const line of lines) {
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index];
     const anchorPosition = line.view === view && getAnchorPosition(line, network);
     if (!anchorPosition) continue;
     const { x, y } = anchorPosition;
     const { minX, minY, maxX, maxY } = getOffsetBounds(line.points);
+    if (maxX + x < area.minX || minX + x > area.maxX) continue;
+    if (maxY + y < area.minY || minY + y > area.maxY) continue;
     const bounds = { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
-    if (intersectsBounds(bounds, area)) found.push({ line, anchorPosition, bounds });
+    found.push({ line, anchorPosition, bounds });
   }
   return found;
 }

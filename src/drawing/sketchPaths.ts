@@ -13,33 +13,73 @@ export function buildCurvesPath(lines: readonly PositionedLine[], viewport: View
   return path.build();
 }
 
-/** Builds `lines` as polylines, without the nodes closer than `minStepMetres` to the previous one. */
+/** How much of the lines in view a scene can afford to draw. */
+export interface Simplification {
+  /** A line that spans less than this is left out. */
+  minExtentMetres: number;
+  /** A node closer than this to the previous one is left out. */
+  minStepMetres: number;
+  /** Only every so many nodes are considered. */
+  nodeStride: number;
+}
+
+const MAX_CURVE_NODE_COUNT = 1500;
+const MAX_LINE_COUNT = 1800;
+const MAX_INNER_VERTEX_COUNT = 3000;
+const MAX_CONSIDERED_NODE_COUNT = 12_000;
+const MIN_EXTENT_POINTS = 2;
+const MIN_STEP_POINTS = 1;
+
+function getExtent({ bounds }: PositionedLine): number {
+  return bounds.maxX - bounds.minX + bounds.maxY - bounds.minY;
+}
+
+/** Returns null if `lines` are few enough to draw as curves. Otherwise the smallest go first. */
+export function planSimplification(
+  lines: readonly PositionedLine[],
+  scale: number,
+): Simplification | null {
+  const extents = new Float64Array(lines.length);
+  let nodeCount = 0;
+  let totalExtent = 0;
+  for (let index = 0; index < lines.length; index++) {
+    extents[index] = getExtent(lines[index]);
+    totalExtent += extents[index];
+    nodeCount += lines[index].line.points.length;
+  }
+  if (nodeCount <= MAX_CURVE_NODE_COUNT) return null;
+
+  const cutoffExtent = extents.sort()[lines.length - MAX_LINE_COUNT] ?? 0;
+  const budgetStep = nodeCount > MAX_INNER_VERTEX_COUNT ? totalExtent / MAX_INNER_VERTEX_COUNT : 0;
+  return {
+    minExtentMetres: Math.max(MIN_EXTENT_POINTS / scale, cutoffExtent),
+    minStepMetres: Math.max(MIN_STEP_POINTS / scale, budgetStep),
+    nodeStride: Math.ceil(nodeCount / MAX_CONSIDERED_NODE_COUNT),
+  };
+}
+
+/** Builds `lines` as polylines. A line keeps its first and last node. */
 export function buildSimplifiedPath(
   lines: readonly PositionedLine[],
   viewport: Viewport,
-  minStepMetres: number,
+  { minExtentMetres, minStepMetres, nodeStride }: Simplification,
 ): string {
   const path = new PathBuilder(viewport);
-  const minSquaredStep = minStepMetres * minStepMetres;
-  for (const { line, anchorPosition, bounds } of lines) {
-    const extent = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
-    if (extent * viewport.scale < 1) continue;
-
-    const { x, y } = anchorPosition;
-    const { points } = line;
+  for (const positionedLine of lines) {
+    if (getExtent(positionedLine) < minExtentMetres) continue;
+    const { x, y } = positionedLine.anchorPosition;
+    const { points, closed } = positionedLine.line;
     const lastIndex = points.length - 1;
-    let { dx: penX, dy: penY } = points[0];
-    path.moveTo(x + penX, y + penY);
-    for (let index = extent < minStepMetres ? lastIndex : 1; index <= lastIndex; index++) {
-      const { dx, dy } = points[index];
-      const stepX = dx - penX;
-      const stepY = dy - penY;
-      if (stepX * stepX + stepY * stepY < minSquaredStep && index < lastIndex) continue;
-      path.lineTo(x + dx, y + dy);
-      penX = dx;
-      penY = dy;
+    let pen = points[0];
+    path.moveTo(x + pen.dx, y + pen.dy);
+    for (let index = nodeStride; index < lastIndex; index += nodeStride) {
+      const node = points[index];
+      if (Math.abs(node.dx - pen.dx) + Math.abs(node.dy - pen.dy) < minStepMetres) continue;
+      path.lineTo(x + node.dx, y + node.dy);
+      pen = node;
     }
-    if (line.closed) path.close();
+    path.lineTo(x + points[lastIndex].dx, y + points[lastIndex].dy);
+    if (closed) path.close();
   }
   return path.build();
 }

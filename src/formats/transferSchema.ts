@@ -12,6 +12,10 @@ const text = z.string({ error: 'must be text' });
 const number = z.number({ error: 'must be a number' });
 const rowId = text.min(1, { error: 'must not be empty' });
 const timestamp = z.iso.datetime({ offset: true, error: 'must be an ISO date and time' });
+// A shot's time is only carried along, and the exact pattern would double the time to read a shot.
+const shotTimestamp = text.refine((time) => !Number.isNaN(Date.parse(time)), {
+  error: 'must be an ISO date and time',
+});
 
 function createChoice<const Values extends readonly string[]>(
   values: Values,
@@ -24,7 +28,7 @@ function createList(): z.ZodType<unknown[]> {
 }
 
 function createRecord<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
-  return z.object(shape, { error: 'is missing or is not a record' });
+  return z.compile(z.object(shape, { error: 'is missing or is not a record' }));
 }
 
 /** The id is a database key and an object key, so it must be plain text and not a built-in name. */
@@ -72,7 +76,7 @@ export const shotSchema = createRecord({
   order: number.refine((order) => Number.isInteger(order) && Math.abs(order) <= MAX_ORDER, {
     error: 'must be a whole number',
   }),
-  createdAt: timestamp,
+  createdAt: shotTimestamp,
 });
 
 function isOffsetValue(value: unknown): boolean {

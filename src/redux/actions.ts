@@ -1,7 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { StoredSurvey, SurveyListing } from '../db/repository';
-import type { SurveySummary } from '../db/summary';
 import type { SurveyChange } from '../survey/change';
 import type { Settings } from '../survey/types';
 import type { History } from './history';
@@ -19,7 +18,7 @@ export const surveyStored = createAction<StoredSurvey & Omit<SurveyListing, 'inf
 
 /** An edit, an undo or a redo. The payload holds the state after `change`. */
 export const surveyChanged = createAction<
-  StoredSurvey & { change: SurveyChange; summary: SurveySummary; history: History }
+  StoredSurvey & { change: SurveyChange; history: History }
 >('survey/changed');
 
 export const surveyDeleted = createAction<string>('survey/deleted');

@@ -1,4 +1,3 @@
-import { getSummary } from '../db/summary';
 import { applyChangeWithAnchoring } from '../survey/anchoring';
 import { applyChange, invertChange, type SurveyChange } from '../survey/change';
 import { advanceDraft, followStationChanges, type ShotDraft } from '../survey/draft';
@@ -20,10 +19,9 @@ function publishChange(
   draft: ShotDraft,
   history: History,
 ): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch) => {
     const survey = { ...changed, info: { ...changed.info, updatedAt: new Date().toISOString() } };
-    const summary = getSummary(getNetwork(survey, getState().settings));
-    dispatch(surveyChanged({ survey, change, draft, summary, history }));
+    dispatch(surveyChanged({ survey, change, draft, history }));
   };
 }
 

@@ -28,8 +28,10 @@ export const listingsSlice = createSlice({
       .addCase(surveyStored, (state, { payload: { survey, summary, exportedVersion } }) => {
         Object.assign(state, { [survey.info.id]: { info: survey.info, summary, exportedVersion } });
       })
-      .addCase(surveyChanged, (state, { payload: { survey, summary } }) => {
-        Object.assign(state[survey.info.id], { info: survey.info, summary });
+      .addCase(surveyChanged, (state, { payload: { survey, change } }) => {
+        const listing = state[survey.info.id];
+        Object.assign(listing, { info: survey.info });
+        if (change.shots || change.info) listing.summary.isOutdated = true;
       })
       .addCase(surveyDeleted, (state, { payload: surveyId }) => {
         delete state[surveyId];

@@ -68,7 +68,7 @@ export function markSurveyExported({ info }: Survey): AppThunk {
   };
 }
 
-/** Rebuilds, one survey at a time, the summaries computed under other backsight tolerances. */
+/** Rebuilds, one survey at a time, the summaries that an edit or a new tolerance outdated. */
 export function rebuildStaleSummaries(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { repository }) => {
     const isStale = (surveyId: string): boolean => {
@@ -79,7 +79,7 @@ export function rebuildStaleSummaries(): AppThunk<Promise<void>> {
       if (!isStale(surveyId)) continue;
       const stored =
         getState().surveys.loaded[surveyId] ?? (await readSurvey(repository, surveyId));
-      // An edit or an import during the read has already stored a current summary.
+      // An import during the read has already stored a current summary.
       if (!stored || !isStale(surveyId)) continue;
       const summary = getSummary(getNetwork(stored.survey, getState().settings));
       dispatch(listingUpdated({ surveyId, fields: { summary } }));

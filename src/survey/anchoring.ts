@@ -84,7 +84,6 @@ export function updateSketch(
 }
 
 function removeLastAnchorPosition<T extends SketchElement>(element: T): T {
-  if (!element.lastAnchorPosition) return element;
   const copy = { ...element };
   delete copy.lastAnchorPosition;
   return copy;
@@ -119,16 +118,17 @@ function followNetwork(
 
   return updateSketch(survey, (element) => {
     if (element.anchorStation === null) return element;
-    const oldStation = findConnectedStation(before, element.anchorStation);
     const newStation = after.stationsByName.get(element.anchorStation);
 
     if (newStation?.isConnected) {
-      const isFlipped = oldStation !== undefined && oldStation.extendSign !== newStation.extendSign;
-      return element.view === 'elevation' && isFlipped
-        ? mapOffsets(element, ({ dx, dy }) => ({ dx: 0 - dx, dy }))
-        : removeLastAnchorPosition(element);
+      if (element.lastAnchorPosition) return removeLastAnchorPosition(element);
+      const isFlipped =
+        element.view === 'elevation' &&
+        findConnectedStation(before, newStation.name)?.extendSign === -newStation.extendSign;
+      return isFlipped ? mapOffsets(element, ({ dx, dy }) => ({ dx: 0 - dx, dy })) : element;
     }
 
+    const oldStation = findConnectedStation(before, element.anchorStation);
     const oldPosition = oldStation && projectStation(oldStation, element.view);
     if (newStation) return oldPosition ? { ...element, lastAnchorPosition: oldPosition } : element;
 

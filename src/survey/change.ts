@@ -26,7 +26,8 @@ export function getNextOrder(rows: readonly Row[]): number {
 export function updateRows<T extends Row>(rows: readonly T[], update: (row: T) => T): RowChange<T> {
   const before: T[] = [];
   const after: T[] = [];
-  for (const row of rows) {
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
     const updated = update(row);
     if (updated !== row) {
       before.push(row);

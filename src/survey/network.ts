@@ -40,26 +40,28 @@ export function computeNetwork(shots: readonly Shot[], options: ReductionOptions
     legs: [],
     splaysByStation: [],
   };
+  const { stations, stationsByName, splaysByStation } = network;
   const components: DisjointSets = [];
   const repeatedLegs = new Set<Leg>();
   const metresPerUnit = METRES_PER_UNIT[options.lengthUnit];
 
   function addStation(name: string): Station {
-    const station = createStation(name, network.stations.length);
-    network.stations.push(station);
-    network.stationsByName.set(name, station);
-    network.splaysByStation.push(undefined);
+    const station = createStation(name, stations.length);
+    stations.push(station);
+    stationsByName.set(name, station);
+    splaysByStation.push(undefined);
     components.push(station.index);
     return station;
   }
 
-  for (const shot of shots) {
-    const from = network.stationsByName.get(shot.fromName) ?? addStation(shot.fromName);
+  for (let index = 0; index < shots.length; index++) {
+    const shot = shots[index];
+    const from = stationsByName.get(shot.fromName) ?? addStation(shot.fromName);
     if (shot.toName === null) {
-      (network.splaysByStation[from.index] ??= []).push(shot);
+      (splaysByStation[from.index] ??= []).push(shot);
       continue;
     }
-    const to = network.stationsByName.get(shot.toName) ?? addStation(shot.toName);
+    const to = stationsByName.get(shot.toName) ?? addStation(shot.toName);
     const isClosing = !joinSets(components, from.index, to.index);
     const existingLeg = isClosing ? findLeg(from, to) : undefined;
     if (existingLeg) {
@@ -76,7 +78,7 @@ export function computeNetwork(shots: readonly Shot[], options: ReductionOptions
   }
 
   for (const leg of repeatedLegs) Object.assign(leg, averageRepeats(leg, options));
-  if (shots.length > 0) network.connectedStations = walkTree(network.stations[0]);
+  if (shots.length > 0) network.connectedStations = walkTree(stations[0]);
   return network;
 }
 
@@ -97,13 +99,19 @@ function createStation(name: string, index: number): Station {
   };
 }
 
-/** Positions every station that tree legs reach from `origin`, and returns them in walk order. */
+/**
+ * Positions every station that tree legs reach from `origin`, and returns them in walk order. A tree
+ * has one path to each station, so a depth-first walk gives the positions of a breadth-first one,
+ * and it keeps the stations of a passage together for drawing.
+ */
 function walkTree(origin: Station): Station[] {
   origin.isConnected = true;
-  const queue = [origin];
-  for (let readIndex = 0; readIndex < queue.length; readIndex++) {
-    const parent = queue[readIndex];
-    for (const leg of parent.legs) {
+  const visited: Station[] = [];
+  const stack = [origin];
+  for (let parent = stack.pop(); parent; parent = stack.pop()) {
+    visited.push(parent);
+    for (let index = parent.legs.length - 1; index >= 0; index--) {
+      const leg = parent.legs[index];
       if (leg.isClosing || leg === parent.incomingLeg) continue;
       const isForward = leg.from === parent;
       const child = isForward ? leg.to : leg.from;
@@ -116,10 +124,10 @@ function walkTree(origin: Station): Station[] {
       child.parent = parent;
       child.treeDepth = parent.treeDepth + 1;
       unrollStation(child, parent, leg);
-      queue.push(child);
+      stack.push(child);
     }
   }
-  return queue;
+  return visited;
 }
 
 /** Returns the leg between two stations, in either direction. */

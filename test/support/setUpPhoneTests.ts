@@ -5,6 +5,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Metro resolves this entry to the source, whose callbacks Babel turns into worklets; Jest does not.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 
 setUpTests();
 jest.useFakeTimers();

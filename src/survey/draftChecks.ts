@@ -60,7 +60,12 @@ export function checkBacksight(draft: ShotDraft, options: ReductionOptions): Dra
   return { level: 'passed', message: `Backsight agrees: ${differences} off` };
 }
 
-function checkRepeat(leg: Leg, values: ShotValues | null, options: ReductionOptions): DraftCheck {
+/** Compares `values`, or only names the leg if it is null, with the shots of `leg`. */
+export function checkRepeat(
+  leg: Leg,
+  values: ShotValues | null,
+  options: ReductionOptions,
+): DraftCheck {
   const message = `Repeats ${leg.from.name}–${leg.to.name}`;
   if (!values) return { level: 'info', message };
   const spreadMetres = measureRepeatDisagreement(leg, options, [...leg.shots, values]);

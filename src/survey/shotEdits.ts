@@ -1,5 +1,6 @@
-import { getNextOrder, type SurveyChange } from './change';
-import type { Shot, ShotValues, Survey } from './types';
+import { applyChange, getNextOrder, type SurveyChange } from './change';
+import { getNetwork } from './network';
+import type { BacksightTolerances, Shot, ShotValues, Survey } from './types';
 
 /** For example "shot A3–A4" or "splay from A3". */
 export function describeShot({ fromName, toName }: ShotValues): string {
@@ -23,13 +24,30 @@ export function replaceShotValues(shot: Shot, values: ShotValues): Shot {
   return { ...updated, ...values };
 }
 
+/** True if `values` has the names of `shot` exchanged, which turns its vector round. */
+export function isReversal(shot: ShotValues, values: ShotValues): boolean {
+  return values.fromName === shot.toName && values.toName === shot.fromName;
+}
+
 export function planEditShot(shot: Shot, values: ShotValues): SurveyChange {
   return {
-    label: `edit ${describeShot(shot)}`,
+    label: `${isReversal(shot, values) ? 'reverse' : 'edit'} ${describeShot(shot)}`,
     shots: { before: [shot], after: [replaceShotValues(shot, values)] },
   };
 }
 
 export function planDeleteShot(shot: Shot): SurveyChange {
   return { label: `delete ${describeShot(shot)}`, shots: { before: [shot], after: [] } };
+}
+
+/** Counts the stations that are on the map now, and would remain off the map without `shot`. */
+export function countStationsDisconnectedByDelete(
+  survey: Survey,
+  shot: Shot,
+  tolerances: BacksightTolerances,
+): number {
+  const { stationsByName } = getNetwork(applyChange(survey, planDeleteShot(shot)), tolerances);
+  return getNetwork(survey, tolerances).connectedStations.filter(
+    ({ name }) => stationsByName.get(name)?.isConnected === false,
+  ).length;
 }

@@ -23,9 +23,12 @@ interface ShotFormProps {
   submitLabel: string;
   /** True for a full-height column at the right of the screen; false for a bar at its bottom. */
   isSidePanel: boolean;
-  /** Shown above the fields of a side panel. */
+  /** Shown above the fields of a side panel that has room, as on a tablet. */
   children?: ReactNode;
 }
+
+/** From this window width, in points, the form is a side panel. */
+export const MIN_SIDE_PANEL_WINDOW_WIDTH = 600;
 
 const PANEL_PADDING = 5;
 const ROW_COUNT = 5;
@@ -67,7 +70,7 @@ export function ShotForm(props: ShotFormProps): ReactNode {
   const units = useAppSelector(selectSurveyInfo);
   const bottomInset = useSafeAreaInsets().bottom;
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const rowHeight = isTall ? ROW_HEIGHT[isSidePanel ? 'side' : 'tall'] : ROW_HEIGHT.short;
+  const rowHeight = isSidePanel ? ROW_HEIGHT.side : ROW_HEIGHT[isTall ? 'tall' : 'short'];
 
   const hasDigits = cursor.layer === 'digits';
   const errorField = cursor.field in errors ? cursor.field : findFirstInvalidField(errors);
@@ -99,7 +102,7 @@ export function ShotForm(props: ShotFormProps): ReactNode {
         { paddingBottom: Math.max(bottomInset, PANEL_PADDING) },
       ]}
     >
-      {isSidePanel && children}
+      {isSidePanel && isTall && children}
       <View testID="shot-form" style={{ height: ROW_COUNT * rowHeight }}>
         <KeyRow>
           {renderInput('fromName')}

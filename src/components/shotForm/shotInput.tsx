@@ -94,17 +94,18 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           onFocus={!cursor && isEditable ? selectField : undefined}
           onChangeText={(nextText) => sendInput({ type: 'setText', field, text: nextText })}
           onSubmitEditing={props.pressEnter}
-          style={[styles.input, { fontSize, paddingHorizontal: padding }]}
+          style={[styles.input, { fontSize, paddingHorizontal: padding - 1 }]}
         />
         <View
           aria-hidden
           style={[
             styles.frame,
             { paddingLeft: padding - 2 },
-            !cursor && styles.idle,
             cursor && styles.focused,
-            hasWarning && (cursor ? styles.focusedWarning : styles.warning),
+            hasWarning && styles.warning,
             error !== undefined && styles.invalid,
+            // Only the focused field has a solid outline, whatever its colour.
+            !cursor && (hasWarning || error !== undefined) && styles.dashed,
           ]}
         >
           <AppText
@@ -128,9 +129,11 @@ const useStyles = createStylesHook((colors) => ({
   input: {
     flex: 1,
     width: '100%',
-    paddingTop: 17,
+    paddingTop: 16,
     paddingBottom: 0,
     borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.surfaceBorder,
     color: colors.text,
     fontFamily: FONT_FAMILY.semiBold,
     fontVariant: ['tabular-nums'],
@@ -144,12 +147,12 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: 3,
     borderRadius: RADIUS,
     borderWidth: 2,
+    borderColor: 'transparent',
     pointerEvents: 'none',
   },
-  idle: { borderColor: 'transparent' },
   focused: { borderColor: colors.accent },
-  warning: { borderColor: colors.warning, borderStyle: 'dashed' },
-  focusedWarning: { borderColor: colors.warning },
+  warning: { borderColor: colors.warning },
+  dashed: { borderStyle: 'dashed' },
   invalid: { borderColor: colors.danger },
   label: { flexShrink: 1 },
 }));

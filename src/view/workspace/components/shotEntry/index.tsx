@@ -7,6 +7,7 @@ import { useAppSelector, useAppStore } from '../../../../hook/useStore';
 import { selectDraft, selectNetwork } from '../../../../redux/selectors';
 import { checkBacksight, checkConnection, type DraftCheck } from '../../../../survey/draftChecks';
 import { createEntrySource } from './entrySource';
+import { RecentShots } from './recentShots';
 
 interface ShotEntry {
   form: ShotFormState;
@@ -49,5 +50,9 @@ export function ShotEntryStatus(): ReactNode {
 }
 
 export function ShotEntryPanel({ isBesideMap }: { isBesideMap: boolean }): ReactNode {
-  return <ShotForm {...useShotEntry()} submitLabel="Add" isSidePanel={isBesideMap} />;
+  return (
+    <ShotForm {...useShotEntry()} submitLabel="Add" isSidePanel={isBesideMap}>
+      <RecentShots />
+    </ShotForm>
+  );
 }

@@ -1,13 +1,9 @@
 import { getAbsolutePoints, getAnchorPosition, type SketchElement } from '../survey/anchoring';
 import type { Point } from '../survey/types';
 import { getDistance } from '../survey/vectors';
-import { getCircleNodes } from './curve';
-import { HIT_RADIUS_POINTS } from './hitTesting';
-import { PathBuilder } from './pathBuilder';
+import { HIT_RADIUS_POINTS, type SketchHit } from './hitTesting';
 import { findNearest } from './polyline';
-import { getSymbolRadiusPoints, type MapContent } from './scene';
-import { addSymbol } from './symbols';
-import type { Viewport } from './viewport';
+import type { MapContent } from './scene';
 
 export type MapSelection =
   { kind: 'station'; name: string } | { kind: 'line' | 'point'; id: string; nodeIndex: number };
@@ -22,16 +18,7 @@ export interface SelectedElement {
   nodeIndex: number;
 }
 
-/** In `PathBuilder` units. */
-export interface SelectionPaths {
-  line: string;
-  symbol: string;
-  handles: string;
-  activeHandle: string;
-}
-
 export const HANDLE_DIAMETER_POINTS = 15;
-const SELECTION_RING_RADIUS_POINTS = 18;
 
 /** Returns null for a station, and for an element that is deleted or hidden. */
 export function resolveSelection(
@@ -50,7 +37,7 @@ export function resolveSelection(
 }
 
 /** Returns the nodes that have a handle: the active one, and those that would not overlap. */
-function getHandleIndices({ nodes, nodeIndex }: SelectedElement, scale: number): number[] {
+export function getHandleIndices({ nodes, nodeIndex }: SelectedElement, scale: number): number[] {
   const areApart = (first: number, second: number): boolean =>
     getDistance(nodes[first], nodes[second]) * scale >= HANDLE_DIAMETER_POINTS;
   const indices = [nodeIndex];
@@ -75,35 +62,6 @@ export function findHandleHit(
   );
 }
 
-export function buildSelectionPaths(
-  selected: SelectedElement,
-  viewport: Viewport,
-  hasHandles: boolean,
-): SelectionPaths {
-  const { element, nodes, nodeIndex } = selected;
-  const { scale } = viewport;
-  const [line, symbol, handles, activeHandle] = Array.from(
-    { length: 4 },
-    () => new PathBuilder(viewport),
-  );
-  if ('kind' in element) {
-    addSymbol(symbol, element.kind, nodes[0], getSymbolRadiusPoints(scale) / scale);
-    symbol.addCurve(getCircleNodes(nodes[0], SELECTION_RING_RADIUS_POINTS / scale), true);
-  } else {
-    line.addCurve(nodes, element.closed);
-    if (hasHandles) {
-      for (const index of getHandleIndices(selected, scale)) handles.addDot(nodes[index]);
-      activeHandle.addDot(nodes[nodeIndex]);
-    }
-  }
-  return {
-    line: line.build(),
-    symbol: symbol.build(),
-    handles: handles.build(),
-    activeHandle: activeHandle.build(),
-  };
-}
-
 /** Moves the node at `nodeIndex` by `offset`, or every node if there is no `nodeIndex`. */
 export function moveNodes(nodes: readonly Point[], offset: Point, nodeIndex?: number): Point[] {
   return nodes.map((node, index) =>
@@ -111,4 +69,12 @@ export function moveNodes(nodes: readonly Point[], offset: Point, nodeIndex?: nu
       ? { x: node.x + offset.x, y: node.y + offset.y }
       : node,
   );
+}
+
+/** A line and a point may share an id, since each collection has its own. */
+export function isSelectedElement(
+  { element }: SelectedElement,
+  hit: SketchHit | undefined,
+): boolean {
+  return hit?.id === element.id && hit.kind === ('points' in element ? 'line' : 'point');
 }

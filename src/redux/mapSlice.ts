@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { MapHighlight } from '../drawing/highlight';
 import type { MapSelection } from '../drawing/selection';
 import type { MapView, SketchLineType, SketchPointKind } from '../survey/types';
-import { surveyActivated } from './actions';
+import { surveyActivated, surveyChanged } from './actions';
 
 export type SketchTool = SketchLineType | 'point' | 'select' | 'erase';
 
@@ -16,6 +16,7 @@ export interface MapState {
   isSketching: boolean;
   tool: SketchTool;
   pointKind: SketchPointKind;
+  isPointPickerOpen: boolean;
 }
 
 const initialState: MapState = {
@@ -26,6 +27,7 @@ const initialState: MapState = {
   isSketching: false,
   tool: 'wall',
   pointKind: 'boulder',
+  isPointPickerOpen: false,
 };
 
 function setSelection(state: MapState, selection: MapSelection | null): void {
@@ -57,19 +59,29 @@ export const mapSlice = createSlice({
     },
     sketchModeChanged(state, action: PayloadAction<boolean>) {
       state.isSketching = action.payload;
+      state.isPointPickerOpen = false;
       state.highlight = null;
       setSelection(state, null);
     },
     toolChanged(state, { payload: tool }: PayloadAction<SketchTool>) {
       if (tool !== state.tool) setSelection(state, null);
       state.tool = tool;
+      state.isPointPickerOpen = tool === 'point' && !state.isPointPickerOpen;
     },
     pointKindChanged(state, action: PayloadAction<SketchPointKind>) {
       state.pointKind = action.payload;
+      state.isPointPickerOpen = false;
+    },
+    pointPickerClosed(state) {
+      state.isPointPickerOpen = false;
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(surveyActivated, () => initialState);
+    builder
+      .addCase(surveyActivated, () => initialState)
+      .addCase(surveyChanged, (state) => {
+        state.isPointPickerOpen = false;
+      });
   },
 });
 
@@ -81,4 +93,5 @@ export const {
   sketchModeChanged,
   toolChanged,
   pointKindChanged,
+  pointPickerClosed,
 } = mapSlice.actions;

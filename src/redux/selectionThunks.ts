@@ -2,7 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { createCurve, getCurvePoint } from '../drawing/curve';
 import { findSketchHit, findStationHit } from '../drawing/hitTesting';
-import { findHandleHit, moveNodes, resolveSelection } from '../drawing/selection';
+import {
+  findHandleHit,
+  isSelectedElement,
+  moveNodes,
+  resolveSelection,
+} from '../drawing/selection';
 import {
   canRemoveNode,
   describeElement,
@@ -49,8 +54,8 @@ export function selectElementAt(point: Point, scale: number): AppThunk {
 
     const { kind, id, position } = hit;
     const selected = selectSelectedElement(getState());
-    const isOnSelectedLine =
-      kind === 'line' && selected?.element.id === id && 'points' in selected.element;
+    const isOnSelectedLine = kind === 'line' && selected && isSelectedElement(selected, hit);
+    if (isOnSelectedLine && getState().map.isMovingLine) return;
     const nodeIndex = isOnSelectedLine
       ? findHandleHit(selected, point, scale)
       : Math.round(position);

@@ -1,3 +1,4 @@
+import { tapMap } from '../../browser/sketchTouches';
 import { createSampleSurvey } from '../../samples/sampleSurvey';
 import type { Scenario } from '../scenario';
 
@@ -24,9 +25,19 @@ export const SCENARIOS: Scenario[] = [
     async reach(app) {
       await app.openSurvey('Upper series');
       await app.waitUntilSettled();
-      const { x, y } = (await app.getPathPoints('map-stations'))[6];
-      await app.page.touchscreen.tap(x, y);
+      await tapMap(app, (await app.getPathPoints('map-stations'))[6]);
       await app.waitForText('Continue from here');
+    },
+  },
+  {
+    name: 'workspace-leg-direction',
+    surveys,
+    async reach(app) {
+      await app.openSurvey('Upper series');
+      await app.tap('Elevation');
+      await app.waitUntilSettled();
+      await tapMap(app, (await app.getPathPoints('map-stations'))[3]);
+      await app.waitForText('Vertical');
     },
   },
   {

@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
@@ -11,11 +12,13 @@ import { formatCount, formatLength } from '../../survey/numberText';
 import { getTotalLength } from '../../survey/statistics';
 import { SurveyMap } from './components/map';
 import { ShotEntryPanel, ShotEntryProvider, ShotEntryStatus } from './components/shotEntry';
+import { SketchToolbar } from './components/sketch/sketchToolbar';
 
 /** From this window width, in points, the entry panel sits beside the map. */
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 600;
 
 function selectSubtitle(state: RootState): string {
+  if (state.map.isSketching) return `Sketch · ${state.map.view}`;
   const network = selectNetwork(state);
   const length = formatLength(getTotalLength(network), network.options.lengthUnit);
   return `${formatCount(network.stations.length, 'station')} · ${length}`;
@@ -26,6 +29,9 @@ export function WorkspaceScreen(): ReactNode {
   const name = useAppSelector((state) => selectSurveyInfo(state).name);
   const subtitle = useAppSelector(selectSubtitle);
   const hasSidePanel = useWindowDimensions().width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
+  const isSketching = useAppSelector((state) => state.map.isSketching);
+  const insets = useSafeAreaInsets();
+  const isMapAtBottomEdge = isSketching || hasSidePanel;
 
   return (
     <Screen hasBottomBar>
@@ -33,9 +39,12 @@ export function WorkspaceScreen(): ReactNode {
         <View style={[styles.fill, hasSidePanel && styles.row]}>
           <View style={styles.fill}>
             <Header title={name} subtitle={subtitle} hasMenu />
-            <SurveyMap footer={<ShotEntryStatus />} />
+            <SurveyMap
+              footer={isSketching ? <SketchToolbar /> : <ShotEntryStatus />}
+              bottomInset={isMapAtBottomEdge ? insets.bottom : 0}
+            />
           </View>
-          <ShotEntryPanel isBesideMap={hasSidePanel} />
+          {!isSketching && <ShotEntryPanel isBesideMap={hasSidePanel} />}
         </View>
       </ShotEntryProvider>
     </Screen>

@@ -7,12 +7,16 @@ import { getCanvasFrame } from '../../../../drawing/scene';
 import type { Size } from '../../../../drawing/viewport';
 import { useAppDispatch, useAppSelector } from '../../../../hook/useStore';
 import { createStylesHook } from '../../../../hook/useTheme';
-import { highlightChanged } from '../../../../redux/mapSlice';
+import { selectSelectedElement, selectStationAt } from '../../../../redux/selectionThunks';
 import { selectMapContent, selectSurvey } from '../../../../redux/selectors';
 import { findConnectedStation, findReachedStation } from '../../../../survey/network';
-import { findNearestStation, projectStation } from '../../../../survey/projection';
 import type { Point } from '../../../../survey/types';
-import { getDistance } from '../../../../survey/vectors';
+import { LiveLayer } from '../sketch/liveLayer';
+import { PointPicker } from '../sketch/pointPicker';
+import { SelectionLayer } from '../sketch/selectionLayer';
+import { SelectionPanel } from '../sketch/selectionPanel';
+import { TOOLBAR_HEIGHT } from '../sketch/sketchToolbar';
+import { useSketchTool } from '../sketch/useSketchTool';
 import { LoopCard } from './loopCard';
 import { MapCanvas } from './mapCanvas';
 import { MapControls } from './mapControls';
@@ -25,9 +29,9 @@ import { useMapGestures } from './useMapGestures';
 interface SurveyMapProps {
   /** Shown over the map's bottom edge, below its buttons. */
   footer: ReactNode;
+  /** The safe-area inset that the controls must clear, if the map reaches the screen's edge. */
+  bottomInset: number;
 }
-
-const TAP_RADIUS_POINTS = 28;
 
 export function SurveyMap(props: SurveyMapProps): ReactNode {
   const styles = useStyles();
@@ -46,16 +50,25 @@ export function SurveyMap(props: SurveyMapProps): ReactNode {
   );
 }
 
-function MeasuredMap({ size, footer }: SurveyMapProps & { size: Size }): ReactNode {
+function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Size }): ReactNode {
   const dispatch = useAppDispatch();
   const content = useAppSelector(selectMapContent);
-  const highlight = useAppSelector((state) => state.map.highlight);
+  const { highlight, selection, isSketching, isPointPickerOpen } = useAppSelector(
+    (state) => state.map,
+  );
+  const selectedElement = useAppSelector(selectSelectedElement)?.element;
   const lastShot = useAppSelector((state) => selectSurvey(state).shots.at(-1));
-  const [selectedName, setSelectedName] = useState<string | null>(null);
   const { network, view } = content;
 
   const newestStation = lastShot && findReachedStation(network, lastShot);
-  const camera = useCamera({ content, size, highlight, lastShotId: lastShot?.id, newestStation });
+  const coveredHeight = bottomInset + (isSketching ? TOOLBAR_HEIGHT : 0);
+  const camera = useCamera({
+    content,
+    size: { width: size.width, height: size.height - coveredHeight },
+    highlight,
+    lastShotId: lastShot?.id,
+    newestStation,
+  });
   const { viewport, liveViewport } = camera;
   const frame = useMemo(() => getCanvasFrame(viewport, size, PixelRatio.get()), [size, viewport]);
   const highlightShape = useMemo(
@@ -63,29 +76,22 @@ function MeasuredMap({ size, footer }: SurveyMapProps & { size: Size }): ReactNo
     [highlight, network, view],
   );
 
-  const selectStationAt = useCallback(
-    (point: Point) => {
-      const station = findNearestStation(network.connectedStations, view, point);
-      const distance = station ? getDistance(projectStation(station, view), point) : Infinity;
-      const isHit = distance * viewport.scale <= TAP_RADIUS_POINTS;
-      setSelectedName(station && isHit ? station.name : null);
-      dispatch(highlightChanged(null));
-    },
-    [dispatch, network, view, viewport.scale],
+  const handleTap = useCallback(
+    (point: Point, scale: number) => dispatch(selectStationAt(point, scale)),
+    [dispatch],
   );
-  const gesture = useMapGestures(camera, selectStationAt);
+  const { touchTool, feedback } = useSketchTool();
+  const { gesture, inkPath } = useMapGestures(camera, isSketching ? touchTool : null, handleTap);
 
   const selectedStation =
-    selectedName === null || highlight ? undefined : findConnectedStation(network, selectedName);
-  const card = selectedStation ? (
-    <StationCard
-      station={selectedStation}
-      network={network}
-      onClose={() => setSelectedName(null)}
-    />
-  ) : (
-    highlightShape?.loop && <LoopCard loop={highlightShape.loop} />
-  );
+    selection?.kind === 'station' ? findConnectedStation(network, selection.name) : undefined;
+
+  function renderCard(): ReactNode {
+    if (isSketching && isPointPickerOpen) return <PointPicker />;
+    if (selectedElement) return <SelectionPanel element={selectedElement} />;
+    if (selectedStation) return <StationCard station={selectedStation} network={network} />;
+    return highlightShape?.loop && <LoopCard loop={highlightShape.loop} />;
+  }
 
   return (
     <>
@@ -109,10 +115,18 @@ function MeasuredMap({ size, footer }: SurveyMapProps & { size: Size }): ReactNo
               highlightShape={highlightShape}
               selectedStation={selectedStation}
             />
+            {selectedElement && <SelectionLayer frame={frame} feedback={feedback} />}
           </MapCanvas>
+          {isSketching && <LiveLayer size={size} inkPath={inkPath} feedback={feedback} />}
         </View>
       </GestureDetector>
-      <MapControls scale={viewport.scale} card={card} footer={footer} onFit={camera.fitAll} />
+      <MapControls
+        scale={viewport.scale}
+        card={renderCard()}
+        footer={footer}
+        bottomInset={bottomInset}
+        onFit={camera.fitAll}
+      />
     </>
   );
 }

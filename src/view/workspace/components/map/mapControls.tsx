@@ -6,50 +6,69 @@ import { NoticeBar } from '../../../../components/noticeBar';
 import { RoundButton } from '../../../../components/roundButton';
 import { useAppDispatch, useAppSelector } from '../../../../hook/useStore';
 import { undo } from '../../../../redux/editThunks';
-import { mapViewChanged } from '../../../../redux/mapSlice';
+import { mapViewChanged, sketchModeChanged } from '../../../../redux/mapSlice';
 import { selectCanUndo, selectMapView, selectSurveyInfo } from '../../../../redux/selectors';
+import { DoneButton } from '../sketch/doneButton';
+import { ToolHint } from '../sketch/toolHint';
 import { NorthArrow } from './northArrow';
 import { ScaleBar } from './scaleBar';
 
 interface MapControlsProps {
   scale: number;
-  /** Takes the place of the bottom row while something on the map is selected. */
+  /** Replaces the bottom row while something on the map is selected, or a picker is open. */
   card: ReactNode;
   footer: ReactNode;
+  bottomInset: number;
   onFit(): void;
 }
 
 /** Floats over the map, so that nothing here resizes it. */
-export function MapControls({ scale, card, footer, onFit }: MapControlsProps): ReactNode {
+export function MapControls(props: MapControlsProps): ReactNode {
+  const { scale, card, footer, bottomInset, onFit } = props;
   const dispatch = useAppDispatch();
   const view = useAppSelector(selectMapView);
+  const isSketching = useAppSelector((state) => state.map.isSketching);
   const canUndo = useAppSelector(selectCanUndo);
   const lengthUnit = useAppSelector((state) => selectSurveyInfo(state).lengthUnit);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingBottom: bottomInset }]}>
       <View style={styles.top}>
-        <MapViewControl
-          variant="pill"
-          value={view}
-          onChange={(next) => dispatch(mapViewChanged(next))}
-        />
-        {view === 'plan' && <NorthArrow />}
+        <View style={styles.topLeft}>
+          <MapViewControl
+            variant="pill"
+            value={view}
+            onChange={(next) => dispatch(mapViewChanged(next))}
+          />
+          {view === 'plan' && <NorthArrow />}
+        </View>
+        {isSketching && <DoneButton />}
       </View>
       <View style={styles.bottom}>
+        {isSketching && !card && <ToolHint />}
         <NoticeBar />
         {card || (
           <View style={styles.buttonRow}>
             <View style={styles.scale}>
               <ScaleBar scale={scale} lengthUnit={lengthUnit} />
             </View>
-            <RoundButton
-              icon="arrow-undo-outline"
-              label="Undo"
-              isDisabled={!canUndo}
-              onPress={() => dispatch(undo())}
-            />
+            {!isSketching && (
+              <RoundButton
+                icon="arrow-undo-outline"
+                label="Undo"
+                isDisabled={!canUndo}
+                onPress={() => dispatch(undo())}
+              />
+            )}
             <RoundButton icon="scan-outline" label="Fit to screen" onPress={onFit} />
+            {!isSketching && (
+              <RoundButton
+                icon="pencil"
+                iconColor="accent"
+                label="Sketch"
+                onPress={() => dispatch(sketchModeChanged(true))}
+              />
+            )}
           </View>
         )}
       </View>
@@ -60,7 +79,14 @@ export function MapControls({ scale, card, footer, onFit }: MapControlsProps): R
 
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none' },
-  top: { flex: 1, alignItems: 'flex-start', gap: 12, padding: 10, pointerEvents: 'box-none' },
+  top: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: 10,
+    pointerEvents: 'box-none',
+  },
+  topLeft: { flex: 1, alignItems: 'flex-start', gap: 12, pointerEvents: 'box-none' },
   bottom: { gap: 8, padding: 10, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
   scale: { flex: 1, alignItems: 'flex-start', paddingLeft: 6, pointerEvents: 'none' },

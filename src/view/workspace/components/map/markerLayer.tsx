@@ -11,6 +11,7 @@ import { type Frame, toScreenPoint } from '../../../../drawing/viewport';
 import { useAppSelector } from '../../../../hook/useStore';
 import { useTheme } from '../../../../hook/useTheme';
 import { selectDraft } from '../../../../redux/selectors';
+import { findExtendableLeg } from '../../../../survey/elevationEdits';
 import { isAboveTolerance } from '../../../../survey/loops';
 import { findConnectedStation } from '../../../../survey/network';
 import type { Station } from '../../../../survey/networkTypes';
@@ -36,6 +37,7 @@ export function MarkerLayer(props: MarkerLayerProps): ReactNode {
     draft.isSwapped ? draft.toName : draft.fromName,
   );
   const previewLeg = getPreviewLeg(draft, network, view);
+  const selectedLeg = view === 'elevation' && selectedStation && findExtendableLeg(selectedStation);
 
   function buildPath(points: readonly Point[]): string {
     const path = new PathBuilder(frame);
@@ -75,6 +77,17 @@ export function MarkerLayer(props: MarkerLayerProps): ReactNode {
   return (
     <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill}>
       {highlightShape && renderHighlight(highlightShape)}
+      {selectedLeg && (
+        <StrokePath
+          testID="map-selected-leg"
+          data={buildPath([
+            projectStation(selectedLeg.from, view),
+            projectStation(selectedLeg.to, view),
+          ])}
+          color={colors.accent}
+          width={5}
+        />
+      )}
       {previewLeg && (
         <>
           <StrokePath

@@ -13,6 +13,9 @@ interface SceneLayerProps {
   newestStationName: string;
 }
 
+/** In screen points. */
+export const LINE_WIDTHS = { wall: 2.2, generic: 1.1 };
+
 // A named font would cost an asset look-up for each label; this family is the system's own.
 const LABEL_FONT = { fontFamily: 'sans-serif', fontSize: LABEL_FONT_SIZE, fontWeight: '600' };
 
@@ -34,8 +37,18 @@ export const SceneLayer = memo(function SceneLayer(props: SceneLayerProps): Reac
     <Svg testID="map-scene" width={frame.width} height={frame.height}>
       <StrokePath data={paths.grid} color={colors.grid} width={1} />
       <StrokePath testID="map-splays" data={paths.splays} color={colors.splay} width={1} />
-      <StrokePath testID="map-lines" data={paths.genericLines} color={colors.wall} width={1.1} />
-      <StrokePath testID="map-walls" data={paths.walls} color={colors.wall} width={2.2} />
+      <StrokePath
+        testID="map-lines"
+        data={paths.genericLines}
+        color={colors.wall}
+        width={LINE_WIDTHS.generic}
+      />
+      <StrokePath
+        testID="map-walls"
+        data={paths.walls}
+        color={colors.wall}
+        width={LINE_WIDTHS.wall}
+      />
       <StrokePath testID="map-symbols" data={paths.symbols} color={colors.wall} width={1.4} />
       <StrokePath testID="map-water" data={paths.water} color={colors.water} width={1.5} />
       <StrokePath testID="map-legs" data={paths.centerline} color={colors.accent} width={1.8} />

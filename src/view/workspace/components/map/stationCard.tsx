@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { ActionButton } from '../../../../components/actionButton';
-import { useAppDispatch } from '../../../../hook/useStore';
+import { useAppDispatch, useAppSelector } from '../../../../hook/useStore';
 import { editDraft } from '../../../../redux/editThunks';
+import { selectionChanged } from '../../../../redux/mapSlice';
+import { selectMapView } from '../../../../redux/selectors';
 import { getNamesFrom } from '../../../../survey/draft';
+import { findExtendableLeg } from '../../../../survey/elevationEdits';
 import type { Network, Station } from '../../../../survey/networkTypes';
 import { formatLength } from '../../../../survey/numberText';
+import { LegDirectionControl } from './legDirectionControl';
 import { MapCard } from './mapCard';
 
 interface StationCardProps {
   station: Station;
   network: Network;
-  onClose(): void;
 }
 
 /** Depth is measured from the survey's first station. */
@@ -20,20 +23,34 @@ function describeDepth(station: Station, network: Network): string {
   return station.z >= 0.05 ? `Height ${distance}` : `Depth ${distance}`;
 }
 
-export function StationCard({ station, network, onClose }: StationCardProps): ReactNode {
+export function StationCard({ station, network }: StationCardProps): ReactNode {
   const dispatch = useAppDispatch();
+  const view = useAppSelector(selectMapView);
+  // Sketching never changes the From station.
+  const canContinue = useAppSelector((state) => !state.map.isSketching);
+  const leg = view === 'elevation' && findExtendableLeg(station);
+
+  function closeCard(): void {
+    dispatch(selectionChanged(null));
+  }
 
   function continueFromStation(): void {
     dispatch(editDraft(getNamesFrom(station.name, network)));
-    onClose();
+    closeCard();
   }
 
   return (
     <MapCard
       title={station.name}
       detail={describeDepth(station, network)}
-      action={<ActionButton label="Continue from here" isCompact onPress={continueFromStation} />}
-      onClose={onClose}
-    />
+      action={
+        canContinue && (
+          <ActionButton label="Continue from here" isCompact onPress={continueFromStation} />
+        )
+      }
+      onClose={closeCard}
+    >
+      {leg && <LegDirectionControl leg={leg} />}
+    </MapCard>
   );
 }

@@ -1,5 +1,6 @@
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 
 import {
   type CameraTarget,
@@ -36,7 +37,12 @@ export function useCamera(target: CameraTarget): MapCamera {
   }, [liveViewport, transition, viewport]);
 
   const commitViewport = useCallback((committed: Viewport) => {
-    setCamera((current) => ({ ...current, viewport: committed, transition: 'gesture' }));
+    // A stroke ends a pan that moved nothing, which must not rebuild the scene.
+    setCamera((current) =>
+      shallowEqual(current.viewport, committed)
+        ? current
+        : { ...current, viewport: committed, transition: 'gesture' },
+    );
   }, []);
 
   function fitAll(): void {

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+
+import { StrokePath } from '../../../../components/strokePath';
+import { PathBuilder } from '../../../../drawing/pathBuilder';
+import {
+  buildRingsPath,
+  buildSelectionPaths,
+  type ToolFeedback,
+} from '../../../../drawing/toolFeedback';
+import type { Frame } from '../../../../drawing/viewport';
+import { useAppSelector } from '../../../../hook/useStore';
+import { useTheme } from '../../../../hook/useTheme';
+import { selectSelectedElement } from '../../../../redux/selectionThunks';
+import { findMidpoint } from '../../../../survey/anchoring';
+import { getSelectionColor, getSelectionStrokes } from './selectionStrokes';
+
+interface SelectionLayerProps {
+  frame: Frame;
+  feedback: SharedValue<ToolFeedback>;
+}
+
+/** The selected line or point, its handles, and a dashed link to its anchor station. */
+export function SelectionLayer({ frame, feedback }: SelectionLayerProps): ReactNode {
+  const theme = useTheme();
+  const selected = useAppSelector(selectSelectedElement);
+  const isMovingLine = useAppSelector((state) => state.map.isMovingLine);
+  // During a drag, the live layer shows the selection instead.
+  const visibilityStyle = useAnimatedStyle(() => {
+    const { line, symbol } = feedback.get();
+    return { opacity: line === '' && symbol === '' ? 1 : 0 };
+  });
+  if (!selected) return null;
+
+  const { element, anchorPosition, nodes } = selected;
+  const paths = buildSelectionPaths(selected, frame, !isMovingLine);
+  const anchorColor = getSelectionColor(theme);
+  const link = new PathBuilder(frame);
+  link.addSegment(anchorPosition, findMidpoint(nodes));
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, visibilityStyle]}>
+      <Svg width={frame.width} height={frame.height}>
+        {element.anchorStation !== null && (
+          <>
+            <StrokePath data={link.build()} color={anchorColor} width={1.4} isDashed />
+            <StrokePath
+              testID="selection-anchor"
+              data={buildRingsPath([anchorPosition], frame)}
+              color={anchorColor}
+              width={1.4}
+            />
+          </>
+        )}
+        {getSelectionStrokes(theme).map(({ name, path, color, width }) => (
+          <StrokePath
+            key={name}
+            testID={`selection-${name}`}
+            data={paths[path]}
+            color={color}
+            width={width}
+          />
+        ))}
+      </Svg>
+    </Animated.View>
+  );
+}

@@ -1,8 +1,11 @@
-import { type Closure, isAboveTolerance } from '../../survey/loops';
+import { isAboveTolerance } from '../../survey/loops';
 import { formatCount, formatNumber, formatTrimmedNumber } from '../../survey/numberText';
 
 /** For example "1 of 2 loops is above your 1% tolerance". */
-export function summarizeLoops(loops: readonly Closure[], closureTolPct: number): string {
+export function summarizeLoops(
+  loops: readonly { errorPct: number }[],
+  closureTolPct: number,
+): string {
   const badCount = loops.filter((loop) => isAboveTolerance(loop.errorPct, closureTolPct)).length;
   const tolerance = `your ${formatTrimmedNumber(closureTolPct, 2)}% tolerance`;
   const total = formatCount(loops.length, 'loop');

@@ -28,7 +28,12 @@ const QUADRANTS = [
  * Keeps the first station of each grid cell, enlarging the cells until few enough remain. The grid
  * is fixed to the map, so the same stations keep their labels while the user pans.
  */
-function thinStations(stations: readonly Station[], view: MapView, scale: number): Station[] {
+export function thinStations(
+  stations: readonly Station[],
+  view: MapView,
+  scale: number,
+  maxCount = MAX_LABEL_COUNT,
+): Station[] {
   const isPlan = view === 'plan';
   let cellMetres = MIN_CELL_SIZE / scale;
   let kept = stations;
@@ -44,7 +49,7 @@ function thinStations(stations: readonly Station[], view: MapView, scale: number
     const remaining = Array.from(stationsByCell.values());
     // Where most stations lose their label, the map is an overview and needs more free space.
     const isCrowded = remaining.length * 3 < stations.length && cellMetres * scale < 60;
-    if (remaining.length <= MAX_LABEL_COUNT && !isCrowded) return remaining;
+    if (remaining.length <= maxCount && !isCrowded) return remaining;
     kept = remaining;
     cellMetres *= CELL_GROWTH;
   }
@@ -80,6 +85,11 @@ export function getLabelBoxes(
     const minY = quadrant.y > 0 ? y - gap / 2 - LABEL_FONT_SIZE : y + gap / 2;
     return { minX, minY, maxX: minX + width, maxY: minY + LABEL_FONT_SIZE };
   });
+}
+
+/** Returns how far to either side of the station its label may extend, in screen points. */
+export function measureLabelReach(station: Station): number {
+  return 2 * STATION_GAP + station.name.length * CHARACTER_WIDTH;
 }
 
 export function createLabel(station: Station, box: Bounds): StationLabel {

@@ -10,10 +10,35 @@ export interface ExportFile {
 }
 
 export interface FileExporter {
-  /** Writes the file to the cache and opens the share sheet. The file stays in the cache. */
+  /**
+   * Writes the file to the cache, where it stays, and opens the share sheet. Resolves when the sheet
+   * closes, whether or not the user sent the file. Android rejects a second call before then.
+   */
   shareFile(file: ExportFile): Promise<'opened' | 'unavailable'>;
-  /** Writes the file to a directory that the user picks. */
+  /** Writes the file to a directory that the user picks. It never replaces an existing file. */
   saveFile(file: ExportFile): Promise<'saved' | 'cancelled'>;
+}
+
+/** The codes with which the directory picker rejects on cancel: Android's, then iOS's. */
+const CANCEL_ERROR_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (CANCEL_ERROR_CODES.includes((error as { code: string }).code)) return null;
+    throw error;
+  }
+}
+
+/** Numbers `name` if it is taken, for example "cave (1).csv". Android does so itself; iOS throws. */
+function findUnusedName(directory: Directory, name: string): string {
+  if (Platform.OS === 'android') return name;
+  let candidate = name;
+  for (let number = 1; new File(directory, candidate).exists; number++) {
+    candidate = name.replace(/^[^.]*/, (stem) => `${stem} (${number})`);
+  }
+  return candidate;
 }
 
 export const deviceFileExporter: FileExporter = {
@@ -22,14 +47,22 @@ export const deviceFileExporter: FileExporter = {
     file.create({ overwrite: true });
     file.write(content, { encoding });
     if (!(await isAvailableAsync())) return 'unavailable';
+    // iOS takes the type from the file's extension.
     await shareAsync(file.uri, Platform.OS === 'android' ? { mimeType } : {});
     return 'opened';
   },
 
   async saveFile({ name, mimeType, content, encoding }) {
-    const directory = await Directory.pickDirectoryAsync().catch(() => null);
+    const directory = await pickDirectory();
     if (!directory) return 'cancelled';
-    directory.createFile(name, mimeType).write(content, { encoding });
+    const file = directory.createFile(findUnusedName(directory, name), mimeType);
+    try {
+      file.write(content, { encoding });
+    } catch (error) {
+      // A truncated file could be taken for a good copy of the survey.
+      file.delete();
+      throw error;
+    }
     return 'saved';
   },
 };

@@ -1,15 +1,15 @@
 import type { Survey } from '../../../src/survey/types';
+import { typeShot } from '../../browser/enterShot';
 import type { PreviewApp } from '../../browser/previewApp';
 import { createHugeLoopSurvey, createMistakenSurvey } from '../../samples/loopSurveys';
-import { createSampleSurvey } from '../../samples/sampleSurvey';
 import { buildSurvey } from '../../samples/surveyBuilder';
 import type { Scenario } from '../scenario';
 
 const mistakenSurvey = createMistakenSurvey();
 const hugeLoopSurvey = createHugeLoopSurvey();
 
-/** The closing shot is wrong in both length and inclination. */
-const twoMistakeSurvey = buildSurvey([
+/** The closing shot has more than one wrong reading. */
+const unexplainedSurvey = buildSurvey([
   ['A0', 'A1', 10, 0, 0],
   ['A1', 'A2', 10, 90, 0],
   ['A2', 'A3', 10, 180, 0],
@@ -45,9 +45,14 @@ function scrollToChartEnd(app: PreviewApp): Promise<void> {
 
 export const SCENARIOS: Scenario[] = [
   { ...createScenario('loops', 'Loops', mistakenSurvey), hasWideLayout: true },
-  createScenario('loops-good', 'Loops', createSampleSurvey()),
+  createScenario('loops-corrected', 'Loops', mistakenSurvey, async (app) => {
+    await app.tap('Open shot');
+    await app.waitUntilSettled();
+    await typeShot(app, { azimuth: 187 });
+    await app.tap('Save');
+  }),
   createScenario('loops-empty', 'Loops', buildSurvey()),
-  createScenario('loops-unexplained', 'Loops', twoMistakeSurvey),
+  createScenario('loops-unexplained', 'Loops', unexplainedSurvey),
   createScenario('loops-huge', 'Loops', hugeLoopSurvey),
   createScenario('loops-stations', 'Loops', hugeLoopSurvey, (app) => app.tap(/^Show all/)),
   createScenario('loops-map-plan', 'Loops', mistakenSurvey, (app) => app.tap(/above tolerance/)),

@@ -1,6 +1,5 @@
-import { type Closure, isAboveTolerance, type Loop } from '../loops';
+import { isAboveTolerance, type Loop } from '../loops';
 import type { Network } from '../networkTypes';
-import { exceedsLimit } from '../settings';
 import { listLoopLegs } from './loopLegs';
 import { listReadingCandidates } from './readingCandidates';
 import { scoreCandidate } from './scoring';
@@ -10,13 +9,15 @@ import type { Suspect } from './types';
 const MAX_SUSPECT_COUNT = 3;
 /** A shot that scores below this fraction of the best one is not worth the user's time. */
 const MIN_RELATIVE_SCORE = 0.001;
+/** A fitted value always shrinks the gap, so it explains nothing if it leaves more than this. */
+const MAX_FITTED_ERROR_PCT = 3;
 
 /** A correction must remove half of the misclosure, or two thirds if it misses the tolerance. */
-function explainsMisclosure(closure: Closure, loop: Loop, closureTolPct: number): boolean {
-  const divisor = isAboveTolerance(closure.errorPct, closureTolPct) ? 3 : 2;
-  return (
-    closure.errorPct < loop.errorPct && !exceedsLimit(closure.misTotal, loop.misTotal / divisor)
-  );
+function explainsMisclosure(suspect: Suspect, loop: Loop, closureTolPct: number): boolean {
+  const { errorPct, misTotal } = suspect.closure;
+  if (!isAboveTolerance(errorPct, closureTolPct)) return misTotal <= loop.misTotal / 2;
+  if (suspect.correction.kind === 'wrongReading' && errorPct > MAX_FITTED_ERROR_PCT) return false;
+  return misTotal <= loop.misTotal / 3 && errorPct < loop.errorPct;
 }
 
 /**
@@ -31,7 +32,7 @@ export function findSuspects(loop: Loop, network: Network, closureTolPct: number
       ...listReadingCandidates(loop, loopLeg, network.options),
       ...listTieCandidates(loop, loopLeg, network),
     ])
-    .filter(({ closure }) => explainsMisclosure(closure, loop, closureTolPct))
+    .filter((candidate) => explainsMisclosure(candidate, loop, closureTolPct))
     .map((candidate) => ({ candidate, score: scoreCandidate(candidate, loop, network) }))
     .sort((first, second) => second.score - first.score);
 

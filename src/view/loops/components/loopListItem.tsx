@@ -38,7 +38,9 @@ export function LoopListItem(props: LoopListItemProps): ReactNode {
   const isBad = isAboveTolerance(loop.errorPct, closureTolPct);
   const color = isBad ? 'warning' : 'accent';
   const percent = formatPercent(loop.errorPct);
-  const gap = `${formatLength(loop.misTotal, lengthUnit, 2)} in ${formatLength(loop.length, lengthUnit)}`;
+  // A no-break space keeps the unit with its number where the line wraps.
+  const length = formatLength(loop.length, lengthUnit).replace(' ', '\u00A0');
+  const gap = `${formatLength(loop.misTotal, lengthUnit, 2)} in ${length}`;
   const stationText = loop.stations.map(({ name }) => name).join(' ');
   const stationCount = formatCount(loop.stations.length, 'station');
   const isStationTextCut = stationText.length > MAX_STATION_TEXT_LENGTH;

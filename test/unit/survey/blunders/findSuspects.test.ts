@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applyCorrection } from '../../../../src/survey/blunders/corrections';
 import { findSuspects } from '../../../../src/survey/blunders/findSuspects';
@@ -191,6 +191,12 @@ test('names no suspect within tolerance', () => {
 
 test('names no suspect if no single mistake explains the gap', () => {
   const mistakes = { length: 24, azimuth: 215, inclination: 40 };
+
+  expect(listSuspects(changeRow(SQUARE_LOOP, 3, mistakes))).toEqual([]);
+});
+
+test('offers no fitted value that leaves the loop far from closing', () => {
+  const mistakes = { length: 25, azimuth: 280 };
 
   expect(listSuspects(changeRow(SQUARE_LOOP, 3, mistakes))).toEqual([]);
 });

@@ -1,36 +1,61 @@
 import path from 'node:path';
+import type { Browser } from 'playwright-core';
 
 import type { NightMode } from '../../src/survey/types';
 import { buildPreview } from '../browser/buildPreview';
+import { enlargeText } from '../browser/enlargeText';
 import { launchBrowser, type ScreenName } from '../browser/launch';
 import { loadScenarios } from './loadScenarios';
-import { openScenario } from './scenario';
+import { getScreenNames, openScenario, type Scenario } from './scenario';
 
 // Usage: npm run screenshots -- [PATTERN]
-// Writes SCENARIO.THEME.SCREEN.png for each such name that the regular expression matches.
+// Writes SCENARIO.THEME.SCREEN.png for each such name that the regular expression matches. The dark
+// theme on the small screen is also captured with large text.
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 const NIGHT_MODES: NightMode[] = ['dark', 'off', 'red'];
+const PARALLEL_PAGE_COUNT = 3;
+
+interface Capture {
+  name: string;
+  scenario: Scenario;
+  nightMode: NightMode;
+  screen: ScreenName;
+}
+
+function listCaptures(scenario: Scenario): Capture[] {
+  return getScreenNames(scenario).flatMap((screen) =>
+    NIGHT_MODES.map((nightMode) => {
+      return { name: `${scenario.name}.${nightMode}.${screen}`, scenario, nightMode, screen };
+    }),
+  );
+}
+
+async function saveCapture(browser: Browser, capture: Capture): Promise<void> {
+  const { name, scenario, nightMode, screen } = capture;
+  const app = await openScenario(browser, scenario, nightMode, screen);
+  const basePath = path.join(OUTPUT_DIRECTORY, name);
+  await app.page.screenshot({ path: `${basePath}.png` });
+  if (nightMode === 'dark' && screen === 'small') {
+    await enlargeText(app.page);
+    await app.waitUntilSettled();
+    await app.page.screenshot({ path: `${basePath}-large-text.png` });
+  }
+  console.log(`${basePath}.png`, ...app.errors);
+  await app.close();
+}
 
 async function captureScreenshots(pattern: RegExp): Promise<void> {
   buildPreview();
   const browser = await launchBrowser();
+  const captures = loadScenarios().flatMap(listCaptures);
+  // The workers share one iterator, so each capture is taken once.
+  const queue = captures.filter(({ name }) => pattern.test(name)).values();
+  async function runWorker(): Promise<void> {
+    for (const capture of queue) await saveCapture(browser, capture);
+  }
   try {
-    for (const scenario of await loadScenarios()) {
-      const screens: ScreenName[] = ['small', 'phone'];
-      if (scenario.hasWideLayout) screens.push('landscape', 'tablet');
-      for (const screen of screens) {
-        for (const nightMode of NIGHT_MODES) {
-          const name = `${scenario.name}.${nightMode}.${screen}`;
-          if (!pattern.test(name)) continue;
-          const app = await openScenario(browser, scenario, nightMode, screen);
-          const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.png`);
-          await app.page.screenshot({ path: outputPath });
-          console.log(outputPath, ...app.errors);
-          await app.close();
-        }
-      }
-    }
+    await Promise.all(Array.from({ length: PARALLEL_PAGE_COUNT }, runWorker));
   } finally {
     await browser.close();
   }

@@ -1,13 +1,14 @@
 import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import type { Scenario } from './scenario';
 
 /** Returns the `SCENARIOS` of every file in `scenarios/`. */
-export async function loadScenarios(): Promise<Scenario[]> {
+export function loadScenarios(): Scenario[] {
   const directory = path.join(__dirname, 'scenarios');
-  const modules = await Promise.all(
-    readdirSync(directory).map((fileName) => import(path.join(directory, fileName))),
+  const loadModule = createRequire(__filename);
+  return readdirSync(directory).flatMap(
+    (fileName) => loadModule(path.join(directory, fileName)).SCENARIOS,
   );
-  return modules.flatMap((module) => module.SCENARIOS);
 }

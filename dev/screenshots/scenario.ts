@@ -13,6 +13,10 @@ export interface Scenario {
   reach(app: PreviewApp): Promise<void>;
 }
 
+export function getScreenNames({ hasWideLayout }: Scenario): ScreenName[] {
+  return hasWideLayout ? ['small', 'phone', 'landscape', 'tablet'] : ['small', 'phone'];
+}
+
 export async function openScenario(
   browser: Browser,
   scenario: Scenario,

@@ -1,7 +1,14 @@
 import type { Browser } from 'playwright-core';
 
-import { type AppOptions, launchBrowser, openApp } from '../../../dev/browser/launch';
+import {
+  type AppOptions,
+  launchBrowser,
+  openApp,
+  type ScreenName,
+} from '../../../dev/browser/launch';
 import type { PreviewApp } from '../../../dev/browser/previewApp';
+import { openScenario, type Scenario } from '../../../dev/screenshots/scenario';
+import type { NightMode } from '../../../src/survey/types';
 
 let browser: Browser;
 const openApps: PreviewApp[] = [];
@@ -17,6 +24,13 @@ afterEach(async () => {
 });
 
 afterAll(() => browser.close());
+
+/** Opens the app in the state of `scenario`. The test fails if the page logs an error. */
+export async function startScenario(scenario: Scenario, nightMode: NightMode, screen: ScreenName) {
+  const app = await openScenario(browser, scenario, nightMode, screen);
+  openApps.push(app);
+  return app;
+}
 
 /** Opens a new install. The test fails if the page logs an error. */
 export async function startApp(options?: AppOptions) {

@@ -1,5 +1,6 @@
 import { checkBlunderRates } from './checkBlunderRates';
 import { checkExpectedValues } from './checkExpectedValues';
+import { checkWithTherion } from './checkWithTherion';
 import { loadCaves } from './loadCaves';
 
 const [directory] = process.argv.slice(2);
@@ -9,7 +10,9 @@ if (!directory) {
 }
 
 const caves = loadCaves(directory);
-const failuresByCheck = [checkExpectedValues, checkBlunderRates].map((check) => check(caves));
+const failuresByCheck = [checkExpectedValues, checkBlunderRates, checkWithTherion].map((check) =>
+  check(caves),
+);
 for (const failure of failuresByCheck.flat()) console.error(failure);
 
 const failedCount = failuresByCheck.filter((failures) => failures.length > 0).length;

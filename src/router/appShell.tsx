@@ -10,6 +10,7 @@ import { useDevice } from '../hook/useDevice';
 import { useAppDispatch, useAppSelector } from '../hook/useStore';
 import { ThemeContext } from '../hook/useTheme';
 import { openStorage, saveDraft } from '../redux/storageThunks';
+import { RecoveryBoundary } from '../view/recovery';
 import { StorageErrorScreen } from '../view/storageError';
 import { Router } from '.';
 
@@ -43,7 +44,13 @@ export function AppShell(): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar hidden={theme.isRed} style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
-      {status === 'open' ? <Router /> : <StorageErrorScreen />}
+      {status === 'open' ? (
+        <RecoveryBoundary>
+          <Router />
+        </RecoveryBoundary>
+      ) : (
+        <StorageErrorScreen />
+      )}
     </ThemeContext>
   );
 }

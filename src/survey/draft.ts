@@ -97,13 +97,15 @@ export function followStationChanges(
   after: { shots: readonly Shot[]; network: Network },
 ): ShotDraft {
   const { rename } = change;
-  const getNewName = (name: string): string => (name === rename?.before ? rename.after : name);
+  const isInAfter = (name: string): boolean => after.network.stationsByName.has(name);
+  // Undoing a merge renames only some shots of a station, which therefore keeps its name.
+  const getNewName = (name: string): string =>
+    name === rename?.before && !isInAfter(name) ? rename.after : name;
   const fromName = getNewName(draft.fromName);
   const toName = getNewName(draft.toName);
   const knownName = draft.isSwapped ? toName : fromName;
   const newName = draft.isSwapped ? fromName : toName;
   const isInBefore = (name: string): boolean => before.stationsByName.has(name);
-  const isInAfter = (name: string): boolean => after.network.stationsByName.has(name);
 
   if (isInBefore(knownName) && !isInAfter(knownName)) {
     const next = createDraft(after.shots, after.network);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getFieldKeys, type ShotText } from '../../dev/browser/shotKeys';
+import type { SurveyRepository } from '../../src/db/repository';
 import { advanceTime } from './renderApp';
 
 /** Returns the topmost field or key with this accessible name. */
@@ -32,4 +33,10 @@ export async function enterShot(shot: ShotText) {
   await typeShot(shot);
   await pressKeys('Add');
   await advanceTime();
+}
+
+/** Returns the stored shots of the survey that `buildSurvey` made, once pending writes are done. */
+export async function loadShots(repository: SurveyRepository) {
+  await advanceTime();
+  return (await repository.loadSurvey('survey-1'))!.survey.shots;
 }

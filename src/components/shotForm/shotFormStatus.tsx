@@ -20,8 +20,6 @@ import type { ShotFormState } from './useShotForm';
 interface ShotFormStatusProps {
   form: ShotFormState;
   checks: readonly DraftCheck[];
-  /** Keeps the content clear of the home bar when no panel lies below it. */
-  bottomInset?: number;
 }
 
 const MAX_HINT_COUNT = 8;
@@ -50,7 +48,7 @@ function describeLongNames({ fromName, toName, isSplay }: ShotDraft): string | n
 }
 
 /** The strip above a shot form: its checks, its names if they are long, and the station hints. */
-export function ShotFormStatus({ form, checks, bottomInset = 0 }: ShotFormStatusProps): ReactNode {
+export function ShotFormStatus({ form, checks }: ShotFormStatusProps): ReactNode {
   const styles = useStyles();
   const hints = findHints(form, useAppSelector(selectNetwork));
   const longNames = describeLongNames(form.draft);
@@ -58,43 +56,40 @@ export function ShotFormStatus({ form, checks, bottomInset = 0 }: ShotFormStatus
 
   if (checks.length === 0 && hints.length === 0 && longNames === null) return null;
   return (
-    <View style={[styles.strip, { paddingBottom: bottomInset }]}>
-      <View style={styles.lines}>
-        {checks.map(({ level, message }) => (
-          <View key={message} style={styles.check}>
-            <Icon name={CHECK_ICONS[level]} size={17} color={CHECK_COLORS[level]} />
-            <AppText variant="label" color={CHECK_COLORS[level]} isNumeric style={styles.message}>
-              {message}
-            </AppText>
-          </View>
-        ))}
-        {longNames !== null && (
-          <AppText variant="caption" color="secondaryText">
-            {longNames}
+    <View style={styles.strip}>
+      {checks.map(({ level, message }) => (
+        <View key={message} style={styles.check}>
+          <Icon name={CHECK_ICONS[level]} size={17} color={CHECK_COLORS[level]} />
+          <AppText variant="label" color={CHECK_COLORS[level]} isNumeric style={styles.message}>
+            {message}
           </AppText>
-        )}
-        {hints.length > 0 && (
-          <ScrollView {...SCROLL_PROPS} horizontal contentContainerStyle={styles.hints}>
-            {hints.map((name) => (
-              <Touchable
-                key={name}
-                aria-label={`Station ${name}`}
-                onPress={() => form.pressKey({ type: 'chooseHint', name })}
-                style={styles.hint}
-              >
-                <AppText variant="strong">{name}</AppText>
-              </Touchable>
-            ))}
-          </ScrollView>
-        )}
-      </View>
+        </View>
+      ))}
+      {longNames !== null && (
+        <AppText variant="caption" color="secondaryText">
+          {longNames}
+        </AppText>
+      )}
+      {hints.length > 0 && (
+        <ScrollView {...SCROLL_PROPS} horizontal contentContainerStyle={styles.hints}>
+          {hints.map((name) => (
+            <Touchable
+              key={name}
+              aria-label={`Station ${name}`}
+              onPress={() => form.pressKey({ type: 'chooseHint', name })}
+              style={styles.hint}
+            >
+              <AppText variant="strong">{name}</AppText>
+            </Touchable>
+          ))}
+        </ScrollView>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  strip: { backgroundColor: colors.surface },
-  lines: { gap: 6, padding: 8 },
+  strip: { gap: 6, padding: 8, backgroundColor: colors.surface },
   check: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },
   message: { flex: 1 },
   hints: { gap: 6 },

@@ -1,0 +1,44 @@
+import { typeShot } from '../../dev/browser/enterShot';
+import { buildSurvey, type ShotRow, STRAIGHT_PASSAGE } from '../support/builders';
+import { startApp } from './support/startApp';
+
+async function openShotList(rows: ShotRow[]) {
+  const app = await startApp({ surveys: [buildSurvey(rows)] });
+  await app.openSurvey('Upper series');
+  await app.openMenuItem('Shot list');
+  return app;
+}
+
+test('reaches the last of 25,000 shots while it mounts only a few rows', async () => {
+  const app = await openShotList(
+    Array.from({ length: 25_000 }, (_, index) => [`${index}`, `${index + 1}`, 5, index % 360, 0]),
+  );
+
+  await app.tap('Go to the last shot');
+
+  await app.getControl(/^24999 to 25000/).waitFor();
+  expect(await app.page.getByRole('button', { name: /, length / }).count()).toBeLessThan(80);
+});
+
+test('an edited shot survives a restart', async () => {
+  const app = await openShotList(STRAIGHT_PASSAGE);
+  await app.tap(/^A0 to A1/);
+
+  await typeShot(app, { length: 20 });
+  await app.tap('Save');
+  await app.restart();
+
+  expect(await app.getText(/4 stations/).innerText()).toContain('40.0 m');
+});
+
+test('a long press on a row asks before it deletes', async () => {
+  const app = await openShotList(STRAIGHT_PASSAGE);
+  const { x, y } = (await app.getControl(/^A1 to A2/).boundingBox())!;
+
+  await app.sendTouch('touchStart', [{ x: x + 100, y: y + 20 }]);
+  await app.waitForText('2 stations would be disconnected');
+  await app.sendTouch('touchEnd', []);
+  await app.tap('Delete');
+
+  expect(await app.getControl(/^A2 to A3/).innerText()).toContain('disconnected');
+});

@@ -83,7 +83,7 @@ export function checkEditedLeg(
       message:
         saved === edited
           ? `In a loop that closes to ${saved}`
-          : `Its loop would close to ${edited} instead of ${saved}`,
+          : `Loop would close to ${edited} (now ${saved})`,
     });
   }
   return checks;

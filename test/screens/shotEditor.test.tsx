@@ -70,7 +70,7 @@ test('shows the closure that an edit would give its loop', async () => {
 
   await typeShot({ length: 11 });
 
-  expect(screen.getByText('Its loop would close to 3.54% instead of 2.56%')).toBeOnTheScreen();
+  expect(screen.getByText('Loop would close to 3.54% (now 2.56%)')).toBeOnTheScreen();
 });
 
 test('leaves the half-typed shot of the entry panel alone', async () => {

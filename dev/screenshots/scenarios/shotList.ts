@@ -17,7 +17,7 @@ const ROWS: ShotRow[] = [
 const LONG_PREFIX = 'upper_series.far_eastern_streamway.no_';
 const LONG_ROWS = Array.from({ length: 1200 }, (_, index): ShotRow => {
   const [fromName, toName] = [index, index + 1].map((number) =>
-    index < 3 ? `${LONG_PREFIX}${number}` : `B${number}`,
+    number < 2 ? `${LONG_PREFIX}${number}` : `B${number}`,
   );
   return [fromName, toName, 1640.25, 399.5, -99.5];
 });

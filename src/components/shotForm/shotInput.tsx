@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS } from '../../assets/theme';
-import { createStylesHook, useTheme } from '../../hook/useTheme';
+import { createStylesHook } from '../../hook/useTheme';
 import type { Cursor } from '../../survey/draftInput';
 import { SHOT_FIELD_LABELS, type ShotField } from '../../survey/validation';
 import { AppText } from '../appText';
@@ -44,7 +44,6 @@ function fitFontSize(text: string, width: number, fontScale: number): number {
 export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNode {
   const { field, label, cursor, error, hasWarning, disabledText, sendInput, flex = 1 } = props;
   const styles = useStyles();
-  const { colors } = useTheme();
   const themedProps = useThemedInputProps();
   const { fontScale } = useWindowDimensions();
   const isScreenFocused = useIsFocused();
@@ -81,8 +80,6 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
             cursor && { start: cursor.typedText === text ? text.length : 0, end: text.length }
           }
           selectTextOnFocus={!cursor && text !== ''}
-          // Android paints this colour opaque behind the text.
-          selectionColor={Platform.OS === 'android' ? colors.border : colors.accent}
           showSoftInputOnFocus={false}
           contextMenuHidden
           autoCapitalize="none"

@@ -85,7 +85,7 @@ export const ShotRow = memo(function ShotRow(props: ShotRowProps): ReactNode {
       ]}
     >
       {hasLongName && (
-        <AppText variant="strong" color={color}>
+        <AppText variant="label" color={color}>
           {names.join(' → ')}
         </AppText>
       )}

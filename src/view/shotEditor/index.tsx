@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/emptyState';
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
-import { ScrollColumn } from '../../components/scrollColumn';
 import { MIN_SIDE_PANEL_WINDOW_WIDTH, ShotForm } from '../../components/shotForm';
 import { ShotFormStatus } from '../../components/shotForm/shotFormStatus';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../hook/useStore';
@@ -71,7 +70,7 @@ function EditorBody(props: { shot: Shot; navigation: EditorProps['navigation'] }
       <View style={[styles.fill, hasSidePanel && styles.row]}>
         <View style={[styles.fill, hasSidePanel && { paddingBottom: insets.bottom }]}>
           <Header title="Edit shot" subtitle={`${shot.fromName} → ${shot.toName ?? 'splay'}`} />
-          <ScrollColumn contentContainerStyle={styles.content}>
+          <View style={styles.fill}>
             <ShotActions
               onShowOnMap={isOnMap ? showOnMap : undefined}
               onReverse={
@@ -80,8 +79,10 @@ function EditorBody(props: { shot: Shot; navigation: EditorProps['navigation'] }
               onDelete={() => setDialog({ kind: 'delete' })}
             />
             <ShotPreview shot={shot} draft={editor.isEdited ? draft : null} />
-          </ScrollColumn>
-          <ShotFormStatus form={form} checks={checks} />
+            <View style={styles.status}>
+              <ShotFormStatus form={form} checks={checks} />
+            </View>
+          </View>
         </View>
         <ShotForm form={form} checks={checks} submitLabel="Save" isSidePanel={hasSidePanel} />
       </View>
@@ -93,5 +94,6 @@ function EditorBody(props: { shot: Shot; navigation: EditorProps['navigation'] }
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  content: { flexGrow: 1, gap: 6, paddingHorizontal: 8, paddingBottom: 8 },
+  // Floats, so that a key press never resizes the preview.
+  status: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

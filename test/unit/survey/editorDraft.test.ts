@@ -52,7 +52,7 @@ describe('checkEditedLeg', () => {
     const expectedPct = formatPercent(getLoops(buildNetwork(editedRows))[0].errorPct);
 
     expect(checkEditedLeg(shot, values, buildNetwork(SQUARE_LOOP), 1)).toEqual([
-      { level: 'warning', message: `Its loop would close to ${expectedPct} instead of 2.56%` },
+      { level: 'warning', message: `Loop would close to ${expectedPct} (now 2.56%)` },
     ]);
   });
 

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { DeleteShotDialog } from '../../../components/deleteShotDialog';
 import { Dialog } from '../../../components/dialog';
+import { DiscardDialog } from '../../../components/discardDialog';
 import type { Shot } from '../../../survey/types';
 import type { ShotEditor } from '../useShotEditor';
 import { RenameDialog } from './renameDialog';
 
 export function EditorDialogs({ shot, editor }: { shot: Shot; editor: ShotEditor }): ReactNode {
-  const navigation = useNavigation();
   const { dialog, form } = editor;
   const dismiss = (): void => editor.setDialog(null);
 
@@ -46,24 +45,7 @@ export function EditorDialogs({ shot, editor }: { shot: Shot; editor: ShotEditor
           onCancel={dismiss}
         />
       );
-    case 'discard': {
-      const discardEdits = (): void => {
-        dismiss();
-        navigation.dispatch(dialog.blockedAction);
-      };
-      return (
-        <Dialog
-          title="Discard your changes?"
-          icon="create-outline"
-          tone="warning"
-          message="What you changed in this shot has not been saved."
-          buttons={[
-            { label: 'Discard', variant: 'danger', onPress: discardEdits },
-            { label: 'Keep editing', onPress: dismiss },
-          ]}
-          onDismiss={dismiss}
-        />
-      );
-    }
+    case 'discard':
+      return <DiscardDialog blockedAction={dialog.blockedAction} onClose={dismiss} />;
   }
 }

@@ -31,7 +31,6 @@ export function RenameDialog(props: RenameDialogProps): ReactNode {
   const nameChanges = getNameChanges(shot, values);
   const { before, after } = nameChanges[0];
   const cancelButton = { label: 'Cancel', variant: 'secondary', onPress: onCancel } as const;
-  const shotOnlyButton = { label: 'Only this shot', onPress: onChangeShotOnly };
 
   function renameEverywhere(): void {
     const newPlan = planStationRename(survey, shot, values, { before, after });
@@ -46,7 +45,7 @@ export function RenameDialog(props: RenameDialogProps): ReactNode {
         icon: 'pricetags-outline',
         message:
           'Only this shot will change. To rename a station everywhere, change one name at a time.',
-        buttons: [cancelButton, shotOnlyButton],
+        buttons: [cancelButton, { label: 'Change', onPress: onChangeShotOnly }],
       };
     }
     if (plan?.outcome === 'refused') {
@@ -75,7 +74,7 @@ export function RenameDialog(props: RenameDialogProps): ReactNode {
       message: `${before} is in ${formatCount(shotCount, 'shot')}. Rename the station everywhere, with its sketch, or attach only this shot to ${after}?`,
       buttons: [
         { label: 'Rename everywhere', onPress: renameEverywhere },
-        { ...shotOnlyButton, variant: 'secondary' },
+        { label: 'Only this shot', variant: 'secondary', onPress: onChangeShotOnly },
         cancelButton,
       ],
     };

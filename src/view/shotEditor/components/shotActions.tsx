@@ -49,7 +49,7 @@ export function ShotActions({ onShowOnMap, onReverse, onDelete }: ShotActionsPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', gap: 6, padding: 8, paddingTop: 4 },
   tile: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,

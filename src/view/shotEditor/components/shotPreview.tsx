@@ -2,14 +2,13 @@ import { memo, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 
-import { RADIUS } from '../../../assets/theme';
 import { AppText } from '../../../components/appText';
 import { Icon } from '../../../components/icon';
 import { StrokePath } from '../../../components/strokePath';
 import { expandBounds, getPointBounds } from '../../../drawing/bounds';
 import { getHighlightShape } from '../../../drawing/highlight';
 import { LABEL_FONT_SIZE } from '../../../drawing/labels';
-import { PathBuilder } from '../../../drawing/pathBuilder';
+import { buildPolylinePath } from '../../../drawing/polylinePath';
 import { getPreviewLeg } from '../../../drawing/previewLeg';
 import { buildScene, type MapContent } from '../../../drawing/scene';
 import {
@@ -31,13 +30,9 @@ interface ShotPreviewProps {
 }
 
 const SURROUNDINGS_METRES = 2;
-const PADDING = createUniformPadding(14);
-
-function buildPath(points: readonly Point[], frame: Frame): string {
-  const path = new PathBuilder(frame);
-  path.addPolyline(points);
-  return path.build();
-}
+/** The form's status strip covers the bottom edge. */
+const PADDING = { ...createUniformPadding(10), bottom: 40 };
+const MAX_SCALE = 24;
 
 const Surroundings = memo(function Surroundings(props: {
   content: MapContent;
@@ -53,7 +48,7 @@ const Surroundings = memo(function Surroundings(props: {
       <StrokePath data={paths.grid} color={colors.grid} width={1} />
       <StrokePath data={paths.splays + paths.walls} color={colors.splay} width={1} />
       <StrokePath data={paths.centerline + paths.closingLegs} color={colors.accent} width={1.5} />
-      <StrokePath data={buildPath(shotPoints, frame)} color={colors.water} width={4} />
+      <StrokePath data={buildPolylinePath(shotPoints, frame)} color={colors.water} width={4} />
       <StrokePath data={paths.stations} color={colors.accent} width={6} />
       {labels.map(({ name, x, y }) => (
         <Text
@@ -86,7 +81,11 @@ export function ShotPreview({ shot, draft }: ShotPreviewProps): ReactNode {
   const frame = useMemo(() => {
     if (!shape || !size) return null;
     const bounds = expandBounds(getPointBounds(shape.points), SURROUNDINGS_METRES);
-    return { ...fitViewport(bounds, size, PADDING), width: size.width, height: size.height };
+    return {
+      ...fitViewport(bounds, size, PADDING, MAX_SCALE),
+      width: size.width,
+      height: size.height,
+    };
   }, [shape, size]);
   const editedLeg = draft && getPreviewLeg(draft, network, view);
 
@@ -108,7 +107,7 @@ export function ShotPreview({ shot, draft }: ShotPreviewProps): ReactNode {
           {editedLeg && (
             <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill}>
               <StrokePath
-                data={buildPath(editedLeg, frame)}
+                data={buildPolylinePath(editedLeg, frame)}
                 color={colors.text}
                 width={2}
                 isDashed
@@ -132,12 +131,10 @@ export function ShotPreview({ shot, draft }: ShotPreviewProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   preview: {
     flex: 1,
-    minHeight: 84,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
     overflow: 'hidden',
-    borderRadius: RADIUS,
     backgroundColor: colors.mapBackground,
   },
   message: { maxWidth: 280, textAlign: 'center' },

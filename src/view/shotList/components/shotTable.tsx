@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../../assets/theme';
 import { RoundButton } from '../../../components/roundButton';
 import { SCROLL_PROPS } from '../../../components/scrollColumn';
 import { ShotRow, ShotTableHeader } from '../../../components/shotRow';
+import { createStylesHook } from '../../../hook/useTheme';
 import type { Network } from '../../../survey/networkTypes';
 import { getShotWarnings } from '../../../survey/shotReview';
 import type { Shot } from '../../../survey/types';
@@ -21,6 +22,7 @@ interface ShotTableProps {
 const MIN_JUMP_ROW_COUNT = 30;
 
 export function ShotTable({ shots, network, onOpen, onDelete }: ShotTableProps): ReactNode {
+  const styles = useStyles();
   const list = useRef<FlashListRef<Shot>>(null);
   const [isNearEnd, setIsNearEnd] = useState(false);
   const warningsById = getShotWarnings(network);
@@ -66,10 +68,18 @@ export function ShotTable({ shots, network, onOpen, onDelete }: ShotTableProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   table: { flex: 1, gap: 6 },
   // The last row scrolls clear of the jump button and the notice.
   content: { paddingBottom: MIN_TOUCH_SIZE + 20 },
   row: { paddingBottom: 6 },
-  jumpButton: { position: 'absolute', bottom: 12, alignSelf: 'center' },
-});
+  // The rim separates the button from the rows, which have the same fill.
+  jumpButton: {
+    position: 'absolute',
+    bottom: 10,
+    alignSelf: 'center',
+    padding: 2,
+    borderRadius: MIN_TOUCH_SIZE,
+    backgroundColor: colors.accent,
+  },
+}));

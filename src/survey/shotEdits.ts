@@ -40,13 +40,13 @@ export function planDeleteShot(shot: Shot): SurveyChange {
   return { label: `delete ${describeShot(shot)}`, shots: { before: [shot], after: [] } };
 }
 
-/** Counts the stations that are on the map now, and would remain off the map without `shot`. */
-export function countStationsDisconnectedByDelete(
+/** Counts the stations that are on the map now, and that `change` would keep but disconnect. */
+export function countDisconnectedStations(
   survey: Survey,
-  shot: Shot,
+  change: SurveyChange,
   tolerances: BacksightTolerances,
 ): number {
-  const { stationsByName } = getNetwork(applyChange(survey, planDeleteShot(shot)), tolerances);
+  const { stationsByName } = getNetwork(applyChange(survey, change), tolerances);
   return getNetwork(survey, tolerances).connectedStations.filter(
     ({ name }) => stationsByName.get(name)?.isConnected === false,
   ).length;

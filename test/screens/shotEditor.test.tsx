@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSurvey, type ShotRow, SQUARE_LOOP, STRAIGHT_PASSAGE } from '../support/builders';
-import { getFormControl, loadShots, pressKeys, typeShot } from '../support/enterShot';
-import { openMenuItem, press, renderWorkspace } from '../support/renderApp';
+import {
+  getFormControl,
+  loadShots,
+  pressKeys,
+  pressKeysInOneFrame,
+  typeShot,
+} from '../support/enterShot';
+import { advanceTime, openMenuItem, press, renderWorkspace } from '../support/renderApp';
 
 const { shots: SAVED_SHOTS } = buildSurvey(STRAIGHT_PASSAGE);
 
@@ -32,8 +38,8 @@ test('a double tap on Save is one undo step, and goes back one screen', async ()
   const { repository } = await openEditor();
   await typeShot({ length: 20 });
 
-  await pressKeys('Save', 'Save');
-  await loadShots(repository);
+  await pressKeysInOneFrame('Save', 'Save');
+  await advanceTime();
   await press('Undo');
 
   expect(await loadShots(repository)).toEqual(SAVED_SHOTS);
@@ -116,6 +122,14 @@ describe('changing a name', () => {
     await press('Rename everywhere');
 
     expect(await loadShots(repository)).toMatchObject([{ toName: 'B1' }, { fromName: 'B1' }, {}]);
+  });
+
+  test('says how many stations a change to this shot alone would disconnect', async () => {
+    await openEditor();
+
+    await saveName('B1');
+
+    expect(screen.getByText(/would disconnect 3 stations/)).toBeOnTheScreen();
   });
 
   test('changes only this shot', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildSurvey, SQUARE_LOOP, STRAIGHT_PASSAGE } from '../support/builders';
@@ -8,6 +8,7 @@ import {
   getFormControl,
   loadShots,
   pressKeys,
+  pressKeysInOneFrame,
   typeShot,
 } from '../support/enterShot';
 import { press, renderWorkspace } from '../support/renderApp';
@@ -61,12 +62,8 @@ describe('adding', () => {
 
   test('keys that arrive before a render are all applied', async () => {
     const { repository } = await openEmptySurvey();
-    const keys = ['1', '2', 'Next', '3', 'Next', '4', 'Add'].map(getFormControl);
 
-    // One `act` holds back every render until its callback returns.
-    await act(async () => {
-      for (const key of keys) await fireEvent.press(key);
-    });
+    await pressKeysInOneFrame('1', '2', 'Next', '3', 'Next', '4', 'Add');
 
     expect(await loadShots(repository)).toMatchObject([{ length: 12, azimuth: 3, inclination: 4 }]);
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getFieldKeys, type ShotText } from '../../dev/browser/shotKeys';
 import type { SurveyRepository } from '../../src/db/repository';
@@ -12,6 +12,15 @@ export function getFormControl(name: string) {
 /** Presses the keys with no time between them. */
 export async function pressKeys(...keyNames: string[]) {
   for (const name of keyNames) await fireEvent.press(getFormControl(name));
+}
+
+/** Presses keys that are on screen now, with no render between the presses. */
+export async function pressKeysInOneFrame(...keyNames: string[]) {
+  const keys = keyNames.map(getFormControl);
+  // One `act` holds back every render until its callback returns.
+  await act(async () => {
+    for (const key of keys) await fireEvent.press(key);
+  });
 }
 
 /** Taps a field. The touch selects a field that has the focus already. */

@@ -45,11 +45,11 @@ function createEditorScenario(name: string, act: (app: PreviewApp) => Promise<vo
   });
 }
 
-function createRenameScenario(name: string, to: string, buttonName?: string): Scenario {
+function createMergeScenario(name: string, to: string): Scenario {
   return createEditorScenario(name, async (app) => {
     await typeShot(app, { to });
     await app.tap('Save');
-    if (buttonName) await app.tap(buttonName);
+    await app.tap('Rename everywhere');
   });
 }
 
@@ -81,9 +81,13 @@ export const SCENARIOS: Scenario[] = [
     await app.tap('7');
     await app.tap('Go back');
   }),
-  createRenameScenario('rename', 'B3'),
-  createRenameScenario('merge', 'C1', 'Rename everywhere'),
-  createRenameScenario('merge-refused', 'A4', 'Rename everywhere'),
+  createScenario('editor-rename', async (app) => {
+    await app.tap(/^A0 to A1/);
+    await typeShot(app, { to: 'B1' });
+    await app.tap('Save');
+  }),
+  createMergeScenario('merge', 'C1'),
+  createMergeScenario('merge-refused', 'A4'),
   createEditorScenario('both-names', async (app) => {
     await typeShot(app, { from: '1', to: '2' });
     await app.tap('Save');

@@ -5,11 +5,7 @@ import { commitChange } from '../../redux/editThunks';
 import { noticeShown } from '../../redux/noticeSlice';
 import { selectSettings, selectSurvey } from '../../redux/selectors';
 import { formatCount } from '../../survey/numberText';
-import {
-  countStationsDisconnectedByDelete,
-  describeShot,
-  planDeleteShot,
-} from '../../survey/shotEdits';
+import { countDisconnectedStations, describeShot, planDeleteShot } from '../../survey/shotEdits';
 import type { Shot } from '../../survey/types';
 import { Dialog } from '../dialog';
 
@@ -25,7 +21,7 @@ export function DeleteShotDialog({ shot, onCancel, onDeleted }: DeleteShotDialog
   const survey = useAppSelector(selectSurvey);
   const settings = useAppSelector(selectSettings);
   const disconnectedCount = useMemo(
-    () => countStationsDisconnectedByDelete(survey, shot, settings),
+    () => countDisconnectedStations(survey, planDeleteShot(shot), settings),
     [settings, shot, survey],
   );
 

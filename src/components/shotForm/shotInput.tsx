@@ -58,6 +58,7 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
   const text = isEditable ? props.text : '';
   const padding = props.isNarrow ? PADDING.narrow : PADDING.normal;
   const fontSize = fitFontSize(disabledText ?? text, Math.max(width - 2 * padding, 1), fontScale);
+  const isSelected = cursor !== undefined && cursor.typedText !== text;
   const selectField = (): void => sendInput({ type: 'focusField', field });
 
   return (
@@ -76,9 +77,7 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           placeholder={disabledText}
           editable={isEditable}
           // The keypad edits only at the end of the text, so the caret stays there.
-          selection={
-            cursor && { start: cursor.typedText === text ? text.length : 0, end: text.length }
-          }
+          selection={cursor && { start: isSelected ? 0 : text.length, end: text.length }}
           selectTextOnFocus={!cursor && text !== ''}
           showSoftInputOnFocus={false}
           contextMenuHidden
@@ -91,7 +90,11 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           onFocus={!cursor && isEditable ? selectField : undefined}
           onChangeText={(nextText) => sendInput({ type: 'setText', field, text: nextText })}
           onSubmitEditing={props.pressEnter}
-          style={[styles.input, { fontSize, paddingHorizontal: padding - 1 }]}
+          style={[
+            styles.input,
+            isSelected && styles.selectedText,
+            { fontSize, paddingHorizontal: padding - 1 },
+          ]}
         />
         <View
           aria-hidden
@@ -135,6 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     fontFamily: FONT_FAMILY.semiBold,
     fontVariant: ['tabular-nums'],
   },
+  selectedText: { color: colors.accent },
   frame: {
     position: 'absolute',
     inset: 0,

@@ -1,5 +1,9 @@
 import { DEFAULT_SETTINGS } from '../../../src/survey/settings';
-import { countStationsDisconnectedByDelete, planEditShot } from '../../../src/survey/shotEdits';
+import {
+  countDisconnectedStations,
+  planDeleteShot,
+  planEditShot,
+} from '../../../src/survey/shotEdits';
 import { buildSurvey, type ShotRow, SQUARE_LOOP, STRAIGHT_PASSAGE } from '../../support/builders';
 
 test.each<[string, ShotRow[], number, number]>([
@@ -11,8 +15,9 @@ test.each<[string, ShotRow[], number, number]>([
   ['the leg to a station that has a splay', [...STRAIGHT_PASSAGE, ['A3', null, 1, 0, 0]], 2, 1],
 ])('counts the stations disconnected by deleting %s', (_name, rows, index, expectedCount) => {
   const survey = buildSurvey(rows);
+  const change = planDeleteShot(survey.shots[index]);
 
-  const count = countStationsDisconnectedByDelete(survey, survey.shots[index], DEFAULT_SETTINGS);
+  const count = countDisconnectedStations(survey, change, DEFAULT_SETTINGS);
 
   expect(count).toBe(expectedCount);
 });

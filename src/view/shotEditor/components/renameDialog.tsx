@@ -1,11 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { Dialog, type DialogProps } from '../../../components/dialog';
+import { IconMessage } from '../../../components/iconMessage';
 import { useAppSelector } from '../../../hook/useStore';
-import { selectSurvey } from '../../../redux/selectors';
+import { selectSettings, selectSurvey } from '../../../redux/selectors';
 import type { SurveyChange } from '../../../survey/change';
 import { formatCount } from '../../../survey/numberText';
-import { describeShot } from '../../../survey/shotEdits';
+import { countDisconnectedStations, describeShot, planEditShot } from '../../../survey/shotEdits';
 import {
   getNameChanges,
   isShotAtStation,
@@ -27,6 +28,11 @@ interface RenameDialogProps {
 export function RenameDialog(props: RenameDialogProps): ReactNode {
   const { shot, values, onRename, onChangeShotOnly, onCancel } = props;
   const survey = useAppSelector(selectSurvey);
+  const settings = useAppSelector(selectSettings);
+  const disconnectedCount = useMemo(
+    () => countDisconnectedStations(survey, planEditShot(shot, values), settings),
+    [settings, shot, survey, values],
+  );
   const [plan, setPlan] = useState<RenamePlan | null>(null);
   const nameChanges = getNameChanges(shot, values);
   const { before, after } = nameChanges[0];
@@ -39,12 +45,20 @@ export function RenameDialog(props: RenameDialogProps): ReactNode {
   }
 
   function getContent(): Omit<DialogProps, 'onDismiss'> {
+    const disconnectionWarning = disconnectedCount > 0 && (
+      <IconMessage
+        icon="warning"
+        color="warning"
+        message={`Changing only this shot would disconnect ${formatCount(disconnectedCount, 'station')}.`}
+      />
+    );
     if (nameChanges.length > 1) {
       return {
         title: 'Change both names?',
         icon: 'pricetags-outline',
         message:
           'Only this shot will change. To rename a station everywhere, change one name at a time.',
+        children: disconnectionWarning,
         buttons: [cancelButton, { label: 'Change', onPress: onChangeShotOnly }],
       };
     }
@@ -72,6 +86,7 @@ export function RenameDialog(props: RenameDialogProps): ReactNode {
       title: `Change ${before} to ${after}`,
       icon: 'pricetag-outline',
       message: `${before} is in ${formatCount(shotCount, 'shot')}. Rename the station everywhere, with its sketch, or attach only this shot to ${after}?`,
+      children: disconnectionWarning,
       buttons: [
         { label: 'Rename everywhere', onPress: renameEverywhere },
         { label: 'Only this shot', variant: 'secondary', onPress: onChangeShotOnly },

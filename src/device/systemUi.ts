@@ -16,7 +16,8 @@ export const deviceSystemUi: SystemUi = {
   appVersion: Constants.expoConfig?.version ?? '',
   applyAppearance(colorScheme, backgroundColor) {
     Appearance.setColorScheme(colorScheme);
-    void setBackgroundColorAsync(backgroundColor);
+    // Android rejects while it has no activity. The colour shows only behind a rotating screen.
+    setBackgroundColorAsync(backgroundColor).catch(() => undefined);
   },
   hideSplash: hide,
   interceptBack(onBack) {

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, use, useEffect, useRef, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { CONTROL_HEIGHT, FONT_FAMILY, MAX_FONT_SCALE, RADIUS } from '../../assets/theme';
 import { useAnnouncement } from '../../hook/useAnnouncement';
@@ -21,7 +21,9 @@ export function useThemedInputProps(): TextInputProps {
   const { colors, colorScheme } = useTheme();
   return {
     keyboardAppearance: colorScheme,
-    selectionColor: colors.accent,
+    // iOS makes the highlight translucent. Android does not, and would hide red text behind red.
+    selectionColor: Platform.OS === 'android' ? colors.border : colors.accent,
+    selectionHandleColor: colors.accent,
     cursorColor: colors.accent,
     placeholderTextColor: colors.secondaryText,
     underlineColorAndroid: 'transparent',

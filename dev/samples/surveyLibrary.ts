@@ -26,6 +26,17 @@ function createDates(date: string): Partial<SurveyInfo> {
   return { date, createdAt: `${date}T09:00:00.000Z`, updatedAt: `${date}T17:30:00.000Z` };
 }
 
+const MISCLOSED_LOOP: ShotRow[] = [
+  ['A0', 'A1', 9.4, 20, -12],
+  ['A1', 'A2', 8.2, 340, -3],
+  ['A2', 'A3', 10.1, 55, 2],
+  ['A3', 'A4', 9.6, 130, 0],
+  ['A4', 'A5', 8.8, 200, 4],
+  ['A5', 'A1', 8.3, 265, -2],
+  ['A3', 'B1', 7.7, 15, -8],
+  ['B1', 'B2', 6.3, 70, -5],
+];
+
 /** Four invented surveys, most recently edited first. */
 export function createSurveyLibrary(): Survey[] {
   return [
@@ -43,9 +54,9 @@ export function createSurveyLibrary(): Survey[] {
       lengthUnit: 'ft',
       ...createDates('2026-11-14'),
     }),
-    buildWindingSurvey(8, 4, {
+    buildSurvey(MISCLOSED_LOOP, {
       id: 'pitch',
-      name: 'Second pitch',
+      name: 'Pillar chamber',
       caveName: 'Fox Hole',
       ...createDates('2026-11-02'),
     }),

@@ -11,8 +11,9 @@ const surveys = createSurveyLibrary();
 const LONG_NAME = 'Far upstream extensions beyond the third sump, north-eastern inlet series';
 
 const badLoopRows = Array.from({ length: 1200 }, (_, index): ShotRow[] => [
-  ['A0', `A${index + 2}`, 480, index % 360, 0],
-  [`A${index + 2}`, 'A1', 20, 0, 0],
+  [`A${index}`, `B${index}`, 480, Math.round(180 + 120 * Math.sin(index / 90)), 0],
+  [`B${index}`, `A${index + 1}`, 20, 0, 0],
+  [`A${index}`, `A${index + 1}`, 200, 0, 0],
 ]).flat();
 
 const extremeSurveys = [

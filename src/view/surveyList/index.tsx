@@ -31,16 +31,25 @@ export function SurveyListScreen({ navigation }: ScreenProps<'SurveyList'>): Rea
   const matches = useMemo(() => filterListings(listings, query), [listings, query]);
   useAnnouncement(importedId && 'Survey imported');
 
-  const resetList = useCallback(() => {
-    setQuery('');
-    setIsEditing(false);
+  function changeQuery(text: string): void {
+    setQuery(text);
     setImportedId(null);
-  }, []);
+  }
+
+  function resetList(): void {
+    changeQuery('');
+    setIsEditing(false);
+  }
 
   const importFlow = useImport((surveyId) => {
     resetList();
     setImportedId(surveyId);
   });
+
+  function startImport(): void {
+    setImportedId(null);
+    importFlow.start();
+  }
 
   const showSurvey = useCallback(
     (surveyId: string) => {
@@ -81,6 +90,7 @@ export function SurveyListScreen({ navigation }: ScreenProps<'SurveyList'>): Rea
     return (
       <SurveyRows
         listings={matches}
+        query={query}
         importedId={importedId}
         isEditing={isEditing}
         onOpen={showSurvey}
@@ -105,12 +115,12 @@ export function SurveyListScreen({ navigation }: ScreenProps<'SurveyList'>): Rea
           )}
         </View>
         {listings.length > 0 && (
-          <SearchField label="Search surveys" value={query} onChangeText={setQuery} />
+          <SearchField label="Search surveys" value={query} onChangeText={changeQuery} />
         )}
       </View>
       <View style={styles.body}>{renderBody()}</View>
       <BottomBar
-        onImport={importFlow.start}
+        onImport={startImport}
         onCreate={showNewSurveyForm}
         onOpenSettings={() => navigation.navigate('Settings')}
       />

@@ -30,9 +30,9 @@ export type ImportState =
 export interface ImportFlow {
   /** Null when there is nothing to show. */
   state: ImportState | null;
-  start(): Promise<void>;
+  start(): void;
   /** Stores `survey` in place of any survey with its id, or as a copy under a new id. */
-  storeSurvey(survey: Survey, mode: 'replace' | 'copy'): Promise<void>;
+  storeSurvey(survey: Survey, mode: 'replace' | 'copy'): void;
   dismiss(): void;
 }
 
@@ -45,10 +45,10 @@ export function useImport(onImported: (surveyId: string) => void): ImportFlow {
   const isBusyRef = useRef(false);
 
   /** Ignores a second tap: the picker rejects overlapping calls, and Keep both would copy twice. */
-  async function runExclusively(task: () => Promise<void>): Promise<void> {
+  function runExclusively(task: () => Promise<void>): void {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
-    await task().finally(() => {
+    void task().finally(() => {
       isBusyRef.current = false;
     });
   }

@@ -91,7 +91,7 @@ export function InfoForm({ initialDetails, survey, onSave }: InfoFormProps): Rea
           title="Discard your changes?"
           icon="create-outline"
           tone="warning"
-          message="What you entered here has not been saved."
+          message="They have not been saved."
           buttons={[
             { label: 'Discard', variant: 'danger', onPress: () => discardChanges(blockedAction) },
             { label: 'Keep editing', onPress: () => setBlockedAction(null) },

@@ -7,6 +7,8 @@ import { SurveyRow } from './surveyRow';
 
 interface SurveyRowsProps {
   listings: readonly SurveyListing[];
+  /** The search that `listings` match. A change scrolls to the first match. */
+  query: string;
   /** The survey to mark and scroll to. */
   importedId: string | null;
   isEditing: boolean;
@@ -14,9 +16,14 @@ interface SurveyRowsProps {
   onRequestDelete(listing: SurveyListing): void;
 }
 
-export function SurveyRows({ listings, importedId, ...rowProps }: SurveyRowsProps): ReactNode {
+export function SurveyRows(props: SurveyRowsProps): ReactNode {
+  const { listings, query, importedId, ...rowProps } = props;
   const listRef = useRef<FlashListRef<SurveyListing>>(null);
   const importedIndex = listings.findIndex(({ info }) => info.id === importedId);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [query]);
 
   useEffect(() => {
     if (importedIndex < 0) return;

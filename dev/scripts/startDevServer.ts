@@ -10,10 +10,7 @@ console.log(`Preview, sample survey:  ${previewUrl}?sample\n`);
 const server = spawn(
   process.execPath,
   [require.resolve('expo/bin/cli'), 'start', '--port', port, ...process.argv.slice(2)],
-  {
-    stdio: 'inherit',
-    env: { ...process.env, APP_VARIANT: 'development', EXPO_PUBLIC_FOLDER: 'dev/public' },
-  },
+  { stdio: 'inherit', env: { ...process.env, EXPO_PUBLIC_FOLDER: 'dev/public' } },
 );
 server.on('exit', (code) => process.exit(code ?? 0));
 process.on('SIGTERM', () => server.kill());

@@ -28,6 +28,9 @@ export interface Camera extends Pick<CameraTarget, 'highlight' | 'lastShotId'> {
 /** Keeps content clear of the controls that float over the map. */
 const CONTROL_PADDING: Padding = { top: 72, right: 40, bottom: 72, left: 40 };
 
+/** A loop's card is taller than the buttons that it replaces. */
+const LOOP_PADDING: Padding = { ...CONTROL_PADDING, bottom: 100 };
+
 /** Below this scale a new leg is too short to check, so adding a shot zooms in to `WORKING_SCALE`. */
 const MIN_WORKING_SCALE = 1.5;
 export const WORKING_SCALE = 8;
@@ -39,9 +42,9 @@ export function fitContent({ content, size }: Pick<CameraTarget, 'content' | 'si
 
 function fitHighlight({ content, size, highlight }: CameraTarget): Viewport | null {
   const shape = highlight && getHighlightShape(highlight, content.network, content.view);
-  return (
-    shape && fitViewport(getPointBounds(shape.points), size, CONTROL_PADDING, MAX_HIGHLIGHT_SCALE)
-  );
+  if (!shape) return null;
+  const padding = shape.loop ? LOOP_PADDING : CONTROL_PADDING;
+  return fitViewport(getPointBounds(shape.points), size, padding, MAX_HIGHLIGHT_SCALE);
 }
 
 function revealNewestStation(viewport: Viewport, target: CameraTarget): Viewport {

@@ -20,7 +20,7 @@ function createPitch(): SymbolStroke[] {
   const ticks = directions.map(([x, y]): SymbolStroke => ({
     nodes: [
       [x, y],
-      [x * 0.55, y * 0.55],
+      [x * 0.62, y * 0.62],
     ],
   }));
   return [{ nodes: directions, isClosed: true, isSmooth: true }, ...ticks];

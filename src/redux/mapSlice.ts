@@ -11,8 +11,8 @@ export interface MapState {
   view: MapView;
   highlight: MapHighlight | null;
   selection: MapSelection | null;
-  /** True while a drag anywhere moves the whole selected line. */
-  isMovingLine: boolean;
+  /** True while a drag anywhere moves the whole selected line or point. */
+  isMoveMode: boolean;
   isSketching: boolean;
   tool: SketchTool;
   pointKind: SketchPointKind;
@@ -23,7 +23,7 @@ const initialState: MapState = {
   view: 'plan',
   highlight: null,
   selection: null,
-  isMovingLine: false,
+  isMoveMode: false,
   isSketching: false,
   tool: 'wall',
   pointKind: 'boulder',
@@ -32,7 +32,7 @@ const initialState: MapState = {
 
 function setSelection(state: MapState, selection: MapSelection | null): void {
   state.selection = selection;
-  state.isMovingLine = false;
+  state.isMoveMode = false;
 }
 
 export const mapSlice = createSlice({
@@ -54,8 +54,8 @@ export const mapSlice = createSlice({
       state.highlight = null;
       setSelection(state, action.payload);
     },
-    lineMovingToggled(state) {
-      state.isMovingLine = !state.isMovingLine;
+    moveModeToggled(state) {
+      state.isMoveMode = !state.isMoveMode;
     },
     sketchModeChanged(state, action: PayloadAction<boolean>) {
       state.isSketching = action.payload;
@@ -89,7 +89,7 @@ export const {
   mapViewChanged,
   highlightChanged,
   selectionChanged,
-  lineMovingToggled,
+  moveModeToggled,
   sketchModeChanged,
   toolChanged,
   pointKindChanged,

@@ -55,7 +55,7 @@ export function selectElementAt(point: Point, scale: number): AppThunk {
     const { kind, id, position } = hit;
     const selected = selectSelectedElement(getState());
     const isOnSelectedLine = kind === 'line' && selected && isSelectedElement(selected, hit);
-    if (isOnSelectedLine && getState().map.isMovingLine) return;
+    if (isOnSelectedLine && getState().map.isMoveMode) return;
     const nodeIndex = isOnSelectedLine
       ? findHandleHit(selected, point, scale)
       : Math.round(position);

@@ -1,4 +1,7 @@
+import { tapMap } from '../../dev/browser/sketchTouches';
 import { buildSurvey, STRAIGHT_PASSAGE } from '../support/builders';
+import { matchPoint } from '../support/sketchShapes';
+import { startCountingCommits } from './support/countCommits';
 import { startApp } from './support/startApp';
 
 async function openMap() {
@@ -40,4 +43,59 @@ test('keeps the map under both fingers during a pinch', async () => {
   await app.waitUntilSettled();
 
   expect((await getDistanceToNearestStation()) / before).toBeCloseTo(240 / 160, 1);
+});
+
+test('pans and zooms with no React render until the fingers lift', async () => {
+  const app = await startApp({ surveys: [buildSurvey(STRAIGHT_PASSAGE)] });
+  const getCommitCount = await startCountingCommits(app);
+  await app.openSurvey('Upper series');
+  await app.waitUntilSettled();
+  await app.waitUntilSettled();
+  const commitCount = await getCommitCount();
+
+  for (let step = 0; step < 10; step++) {
+    const fingers = [-1, 1].map((sign) => ({ x: 195 + sign * (30 + 8 * step), y: 250 + 8 * step }));
+    await app.sendTouch(step === 0 ? 'touchStart' : 'touchMove', fingers);
+  }
+  expect(await getCommitCount()).toBe(commitCount);
+
+  await app.sendTouch('touchEnd', []);
+  await app.waitUntilSettled();
+  expect(await getCommitCount()).toBeGreaterThan(commitCount);
+});
+
+test('pans with one finger again after sketch mode', async () => {
+  const app = await openMap();
+  const [before] = await app.getPathPoints('map-stations');
+  await app.tap('Sketch');
+  await app.tap('Done');
+
+  await app.drag([
+    { x: 200, y: 200 },
+    { x: 200, y: 320 },
+  ]);
+  await app.waitUntilSettled();
+
+  expect((await app.getPathPoints('map-stations'))[0].y - before.y).toBeGreaterThan(90);
+});
+
+test('continues from a tapped station', async () => {
+  const app = await openMap();
+
+  await tapMap(app, (await app.getPathPoints('map-stations'))[1]);
+  await app.tap('Continue from here');
+
+  expect(await app.getField('From').inputValue()).toBe('A1');
+});
+
+test('draws a tapped leg of the elevation vertically', async () => {
+  const app = await openMap();
+  await app.tap('Elevation');
+  await app.waitUntilSettled();
+  const [a0, a1, a2] = await app.getPathPoints('map-stations');
+
+  await tapMap(app, { x: (a1.x + a2.x) / 2, y: a1.y });
+  await app.tap('Vertical');
+
+  expect(await app.getPathPoints('map-stations')).toEqual([a0, a1, a1, a2].map(matchPoint));
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
+import { MIN_SIDE_PANEL_WINDOW_WIDTH } from '../../components/shotForm';
 import { useAppSelector } from '../../hook/useStore';
 import type { RootState } from '../../redux/rootReducer';
 import { selectNetwork, selectSurveyInfo } from '../../redux/selectors';
@@ -13,9 +14,6 @@ import { getTotalLength } from '../../survey/statistics';
 import { SurveyMap } from './components/map';
 import { ShotEntryPanel, ShotEntryProvider, ShotEntryStatus } from './components/shotEntry';
 import { SketchToolbar } from './components/sketch/sketchToolbar';
-
-/** From this window width, in points, the entry panel sits beside the map. */
-const MIN_SIDE_PANEL_WINDOW_WIDTH = 600;
 
 function selectSubtitle(state: RootState): string {
   if (state.map.isSketching) return `Sketch · ${state.map.view}`;

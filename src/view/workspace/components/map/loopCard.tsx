@@ -18,6 +18,7 @@ export function LoopCard({ loop }: { loop: Loop }): ReactNode {
     <MapCard
       title={`${formatPercent(loop.errorPct)} · ${isBad ? 'above' : 'within'} tolerance`}
       titleColor={isBad ? 'warning' : 'accent'}
+      icon={isBad ? 'warning' : 'checkmark-circle'}
       detail={`Gap of ${formatLength(loop.misTotal, lengthUnit, 2)} at ${from.name}–${to.name}`}
       onClose={() => dispatch(highlightChanged(null))}
     />

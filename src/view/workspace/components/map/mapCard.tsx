@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Palette } from '../../../../assets/theme';
 import { AppText } from '../../../../components/appText';
 import { Card } from '../../../../components/card';
+import { Icon, type IconName } from '../../../../components/icon';
 import { RoundButton } from '../../../../components/roundButton';
 import { useAnnouncement } from '../../../../hook/useAnnouncement';
 import { useBackInterceptor } from '../../../../hook/useBackInterceptor';
@@ -12,6 +13,8 @@ import { createStylesHook } from '../../../../hook/useTheme';
 interface MapCardProps {
   title: string;
   titleColor?: keyof Palette;
+  /** Shown before the text, in the title's colour. */
+  icon?: IconName;
   detail: string;
   /** Shown between the text and the close button. */
   action?: ReactNode;
@@ -21,13 +24,18 @@ interface MapCardProps {
 
 /** Floats over the map and describes what is selected on it. */
 export function MapCard(props: MapCardProps): ReactNode {
-  const { title, titleColor, detail, action, children, onClose } = props;
+  const { title, titleColor, icon, detail, action, children, onClose } = props;
   const styles = useStyles();
   useBackInterceptor(true, onClose);
   useAnnouncement(`${title}, ${detail}`);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color={titleColor} />
+          </View>
+        )}
         <View style={styles.texts}>
           <AppText variant="heading" color={titleColor} numberOfLines={1}>
             {title}
@@ -47,5 +55,6 @@ export function MapCard(props: MapCardProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   card: { gap: 4, padding: 6, borderColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center' },
+  icon: { paddingLeft: 6 },
   texts: { flex: 1, paddingHorizontal: 8 },
 }));

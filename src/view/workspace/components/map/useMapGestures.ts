@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -109,6 +109,16 @@ export function useMapGestures(
   const inkPath = useSharedValue('');
   const isTracking = useSharedValue(false);
   const isPanLocked = useSharedValue(false);
+
+  // A gesture that is detached in mid-stroke reports no end.
+  useEffect(
+    () => () => {
+      isTracking.set(false);
+      inkPath.set('');
+      tool?.endTouch(false);
+    },
+    [inkPath, isTracking, tool],
+  );
 
   const gesture = useMemo(() => {
     const commit = (): void => {

@@ -26,7 +26,7 @@ interface SelectionLayerProps {
 export function SelectionLayer({ frame, feedback }: SelectionLayerProps): ReactNode {
   const theme = useTheme();
   const selected = useAppSelector(selectSelectedElement);
-  const isMovingLine = useAppSelector((state) => state.map.isMovingLine);
+  const isMoveMode = useAppSelector((state) => state.map.isMoveMode);
   // During a drag, the live layer shows the selection instead.
   const visibilityStyle = useAnimatedStyle(() => {
     const { line, symbol } = feedback.get();
@@ -35,7 +35,7 @@ export function SelectionLayer({ frame, feedback }: SelectionLayerProps): ReactN
   if (!selected) return null;
 
   const { element, anchorPosition, nodes } = selected;
-  const paths = buildSelectionPaths(selected, frame, !isMovingLine);
+  const paths = buildSelectionPaths(selected, frame, !isMoveMode);
   const anchorColor = getSelectionColor(theme);
   const link = new PathBuilder(frame);
   link.addSegment(anchorPosition, findMidpoint(nodes));

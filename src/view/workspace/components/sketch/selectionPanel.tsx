@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../../../hook/useAnnouncement';
 import { useBackInterceptor } from '../../../../hook/useBackInterceptor';
 import { useAppDispatch, useAppSelector } from '../../../../hook/useStore';
 import { commitChange } from '../../../../redux/editThunks';
-import { lineMovingToggled, selectionChanged } from '../../../../redux/mapSlice';
+import { moveModeToggled, selectionChanged } from '../../../../redux/mapSlice';
 import { addNode, deleteSelection, removeActiveNode } from '../../../../redux/selectionThunks';
 import type { SketchElement } from '../../../../survey/anchoring';
 import {
@@ -19,10 +19,10 @@ import { POINT_KIND_LABELS } from './pointPicker';
 import { ToolButton } from './toolButton';
 import { ToolPanel } from './toolPanel';
 
-function describeSelection(element: SketchElement, isMovingLine: boolean): string {
+function describeSelection(element: SketchElement, isMoveMode: boolean): string {
   const lineName = 'type' in element && element.type === 'wall' ? 'Wall' : 'Line';
   const name = 'kind' in element ? POINT_KIND_LABELS[element.kind] : lineName;
-  if (isMovingLine) return `Drag anywhere to move the ${name.toLowerCase()}`;
+  if (isMoveMode) return `Drag anywhere to move the ${name.toLowerCase()}`;
   return element.anchorStation === null ? name : `${name} · follows ${element.anchorStation}`;
 }
 
@@ -31,13 +31,6 @@ function LineButtons({ line, isMoving }: { line: SketchLine; isMoving: boolean }
   const isWall = line.type === 'wall';
   return (
     <>
-      <ToolButton
-        icon="move"
-        label="Move"
-        role="switch"
-        isChecked={isMoving}
-        onPress={() => dispatch(lineMovingToggled())}
-      />
       <ToolButton icon="addNode" label="Add node" onPress={() => dispatch(addNode())} />
       <ToolButton
         icon="removeNode"
@@ -65,13 +58,20 @@ function LineButtons({ line, isMoving }: { line: SketchLine; isMoving: boolean }
 /** Names the selected line or point and its anchor station, and offers what can be done to it. */
 export function SelectionPanel({ element }: { element: SketchElement }): ReactNode {
   const dispatch = useAppDispatch();
-  const isMovingLine = useAppSelector((state) => state.map.isMovingLine);
-  const caption = describeSelection(element, isMovingLine);
+  const isMoveMode = useAppSelector((state) => state.map.isMoveMode);
+  const caption = describeSelection(element, isMoveMode);
   useAnnouncement(caption);
   useBackInterceptor(true, () => dispatch(selectionChanged(null)));
   return (
     <ToolPanel caption={caption} style={'kind' in element && styles.narrow}>
-      {'points' in element && <LineButtons line={element} isMoving={isMovingLine} />}
+      <ToolButton
+        icon="move"
+        label="Move"
+        role="switch"
+        isChecked={isMoveMode}
+        onPress={() => dispatch(moveModeToggled())}
+      />
+      {'points' in element && <LineButtons line={element} isMoving={isMoveMode} />}
       <ToolButton
         icon="delete"
         label="Delete"

@@ -80,13 +80,13 @@ function startEraseSession(content: MapContent, viewport: Viewport): ToolSession
 /** A tap selects. A drag moves the handle or the selected element under the finger, or else pans. */
 function startSelectSession(state: RootState, viewport: Viewport, start: Point): ToolSession {
   const { scale } = viewport;
-  const { isMovingLine } = state.map;
+  const { isMoveMode } = state.map;
   const selected = selectSelectedElement(state);
-  const hasHandles = selected !== null && 'points' in selected.element && !isMovingLine;
+  const hasHandles = selected !== null && 'points' in selected.element && !isMoveMode;
   const nodeIndex = hasHandles ? findHandleHit(selected, start, scale) : undefined;
   const isDraggable =
     selected !== null &&
-    (isMovingLine ||
+    (isMoveMode ||
       nodeIndex !== undefined ||
       isSelectedElement(selected, findSketchHit(selectMapContent(state), start, scale)));
 

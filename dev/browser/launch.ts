@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 
@@ -22,10 +22,19 @@ export interface AppOptions {
   pixelRatio?: number;
 }
 
-/** Launches the Chromium named by `CHROMIUM_PATH`, or else the one on `PATH`. */
+/** Returns `CHROMIUM_PATH`, or else a Chromium on `PATH`. The headless shell opens pages faster. */
+function findChromium(): string {
+  const { stdout } = spawnSync('which', ['chromium-headless-shell', 'chromium'], {
+    encoding: 'utf8',
+  });
+  const executablePath = process.env.CHROMIUM_PATH ?? stdout?.split('\n')[0];
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
 export function launchBrowser(): Promise<Browser> {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const executablePath = findChromium();
   // Subpixel text has coloured fringes that a phone does not draw.
   return chromium.launch({ executablePath, args: ['--disable-lcd-text', '--disable-gpu'] });
 }

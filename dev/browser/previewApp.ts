@@ -3,6 +3,7 @@ import type { CDPSession, Locator, Page } from 'playwright-core';
 import type { Point } from '../../src/survey/types';
 
 const DRAG_STEP_COUNT = 12;
+const FLING_GUARD_MS = 100;
 /** Longer than any transition of the app, and than the draft's save delay. */
 const SETTLE_MS = 500;
 
@@ -75,6 +76,8 @@ export class PreviewApp {
 
   /** Sends one touch event. `fingers` lists every finger that is down, in a stable order. */
   async sendTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Point[]): Promise<void> {
+    // A finger that lifts while moving starts a fling, and Chromium drops the tap that ends one.
+    if (type === 'touchEnd') await this.page.waitForTimeout(FLING_GUARD_MS);
     const touchPoints = fingers.map(({ x, y }, id) => ({ x, y, id }));
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }

@@ -1,4 +1,4 @@
-import * as ExpoHaptics from 'expo-haptics';
+import { impactAsync, notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
 import { deviceHaptics } from '../../src/device/haptics';
@@ -13,30 +13,30 @@ jest.mock('expo-haptics', () => ({
 /** Android's `impactAsync` and `notificationAsync` need the VIBRATE permission, which is blocked. */
 const EXPECTED_CALLS = Platform.select({
   android: [
-    ['key', 'performAndroidHapticsAsync', 'keyboard-tap'],
-    ['success', 'performAndroidHapticsAsync', 'context-click'],
-    ['error', 'performAndroidHapticsAsync', 'long-press'],
+    ['key', 'keyboard-tap', performAndroidHapticsAsync],
+    ['success', 'context-click', performAndroidHapticsAsync],
+    ['error', 'long-press', performAndroidHapticsAsync],
   ] as const,
   default: [
-    ['key', 'impactAsync', 'light'],
-    ['success', 'notificationAsync', 'success'],
-    ['error', 'notificationAsync', 'error'],
+    ['key', 'light', impactAsync],
+    ['success', 'success', notificationAsync],
+    ['error', 'error', notificationAsync],
   ] as const,
 });
 
-test.each(EXPECTED_CALLS)('plays %s with %s(%s)', (kind, functionName, expectedType) => {
-  jest.mocked(ExpoHaptics[functionName]).mockResolvedValue();
+test.each(EXPECTED_CALLS)('plays %s as %s', (kind, expectedType, playAsync) => {
+  jest.mocked(playAsync).mockResolvedValue();
 
   deviceHaptics.play(kind);
 
-  expect(ExpoHaptics[functionName]).toHaveBeenLastCalledWith(expectedType);
+  expect(playAsync).toHaveBeenLastCalledWith(expectedType);
 });
 
 test('handles the rejection of a phone that has no haptics', () => {
-  const [[kind, functionName]] = EXPECTED_CALLS;
+  const [[kind, , playAsync]] = EXPECTED_CALLS;
   const rejection = Promise.reject(new Error('Haptics are not supported'));
   const catchSpy = jest.spyOn(rejection, 'catch');
-  jest.mocked(ExpoHaptics[functionName]).mockReturnValue(rejection);
+  jest.mocked(playAsync).mockReturnValue(rejection);
 
   deviceHaptics.play(kind);
 

@@ -42,7 +42,7 @@ export const SCENARIOS: Scenario[] = [
     hasWideLayout: true,
     reach: (app) => app.waitForText('Upper series'),
   },
-  { name: 'list-extremes', surveys: extremeSurveys, reach: (app) => app.waitForText('Dig') },
+  { name: 'list-long-names', surveys: extremeSurveys, reach: (app) => app.waitForText('Dig') },
   { name: 'list-no-match', surveys, reach: (app) => app.getField('Search surveys').fill('sump') },
   { name: 'list-editing', surveys, reach: (app) => app.tap('Edit') },
   { name: 'list-delete', surveys, reach: (app) => requestDelete(app, 'Upper series') },

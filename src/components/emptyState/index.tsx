@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton, type ActionButtonProps } from '../actionButton';
 import { AppText } from '../appText';
 import type { IconName } from '../icon';
 import { IconBadge } from '../iconBadge';
 import { ScrollColumn } from '../scrollColumn';
+
+/** In a shorter window, such as a phone in landscape, a picture would push the buttons out of view. */
+const MIN_PICTURE_WINDOW_HEIGHT = 500;
 
 interface EmptyStateProps {
   icon?: IconName;
@@ -21,9 +24,10 @@ interface EmptyStateProps {
 /** Fills a screen that has nothing to show, or that failed to load. */
 export function EmptyState(props: EmptyStateProps): ReactNode {
   const { icon, illustration, tone = 'accent', title, message, buttons = [] } = props;
+  const hasPicture = useWindowDimensions().height >= MIN_PICTURE_WINDOW_HEIGHT;
   return (
     <ScrollColumn contentContainerStyle={styles.container}>
-      {icon ? <IconBadge icon={icon} color={tone} /> : illustration}
+      {hasPicture && (icon ? <IconBadge icon={icon} color={tone} /> : illustration)}
       <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
         {title}
       </AppText>

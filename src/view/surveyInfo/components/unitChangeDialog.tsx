@@ -40,12 +40,12 @@ export function UnitChangeDialog(props: UnitChangeDialogProps): ReactNode {
   };
   return (
     <Dialog
-      title={`Change the units of ${formatCount(survey.shots.length, 'shot')}?`}
+      title="Change the units?"
       buttons={isKeepAllowed ? [convert, keep, cancel] : [cancel, convert]}
       onDismiss={onCancel}
     >
       <Outcome
-        explanation="Convert, and the cave stays as it is."
+        explanation={`Convert ${formatCount(survey.shots.length, 'shot')}, and the cave stays as it is.`}
         example={`${before} → ${converted}`}
       />
       {isKeepAllowed && (

@@ -43,7 +43,7 @@ export function ImportDialog({ flow }: { flow: ImportFlow }): ReactNode {
   const { survey, existing } = state;
   return (
     <Dialog
-      title="You already have this survey"
+      title="Survey already exists"
       buttons={[
         { label: 'Keep both', onPress: () => storeSurvey(survey, 'copy') },
         { label: 'Replace', variant: 'danger', onPress: () => storeSurvey(survey, 'replace') },

@@ -69,13 +69,13 @@ export function SurveyCard({ listing, isImported, onPress }: SurveyCardProps): R
           )}
         </View>
         <View style={styles.captionRow}>
-          {info.caveName !== undefined && (
+          {!!info.caveName && (
             <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.cave}>
-              {info.caveName}
+              {`${info.caveName} ·`}
             </AppText>
           )}
-          <AppText variant="caption" color="secondaryText" style={styles.date}>
-            {info.caveName === undefined ? date : `\u00a0· ${date}`}
+          <AppText variant="caption" color="secondaryText">
+            {date}
           </AppText>
         </View>
         <AppText variant="label" isNumeric>
@@ -125,8 +125,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.warning,
   },
-  captionRow: { flexDirection: 'row' },
-  cave: { flexShrink: 1 },
-  date: { flexShrink: 0 },
+  captionRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  cave: { maxWidth: '100%' },
   placeholder: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,36 +1,44 @@
 import { getAbsolutePoints } from '../survey/anchoring';
 import { memoizeWeakly } from '../survey/memoize';
-import type { SketchLine } from '../survey/types';
+import type { Point } from '../survey/types';
 import { type Bounds, expandBounds, intersectsBounds } from './bounds';
 import { createCurve, type Curve } from './curve';
 import type { MapContent } from './scene';
 import { findLinesInBounds, type PositionedLine, UNBOUNDED } from './sketchLayout';
 
-export interface DrawnLine {
-  line: SketchLine;
-  /** In map metres. */
-  curve: Curve;
+/** Unlike those of a `PositionedLine`, its `bounds` contain the whole curve. */
+export type DrawnLine = PositionedLine;
+
+interface Circle {
+  center: Point;
+  radius: number;
 }
 
 /** A curve leaves the bounds of its nodes by less than this fraction of their width plus height. */
 const MAX_BULGE_RATIO = 0.25;
 
-const getLineIndex = memoizeWeakly(({ sketchLines, network, view }: MapContent) =>
-  findLinesInBounds(sketchLines, network, view, UNBOUNDED).map((positionedLine) => {
-    const { minX, minY, maxX, maxY } = positionedLine.bounds;
-    const margin = (maxX - minX + maxY - minY) * MAX_BULGE_RATIO;
-    return { positionedLine, curveBounds: expandBounds(positionedLine.bounds, margin) };
-  }),
+const getDrawnLines = memoizeWeakly(({ sketchLines, network, view }: MapContent): DrawnLine[] =>
+  findLinesInBounds(sketchLines, network, view, UNBOUNDED).map(
+    ({ line, anchorPosition, bounds }) => {
+      const margin = (bounds.maxX - bounds.minX + bounds.maxY - bounds.minY) * MAX_BULGE_RATIO;
+      return { line, anchorPosition, bounds: expandBounds(bounds, margin) };
+    },
+  ),
 );
 
-const getDrawnLine = memoizeWeakly(({ line, anchorPosition }: PositionedLine): DrawnLine => ({
-  line,
-  curve: createCurve(getAbsolutePoints(line, anchorPosition), line.closed),
-}));
-
-/** Returns the lines whose curves may enter `area`. Curves are built on demand, once per content. */
+/** Returns the lines whose curves may enter `area`. */
 export function findDrawnLines(content: MapContent, area: Bounds): DrawnLine[] {
-  return getLineIndex(content)
-    .filter(({ curveBounds }) => intersectsBounds(curveBounds, area))
-    .map(({ positionedLine }) => getDrawnLine(positionedLine));
+  return getDrawnLines(content).filter(({ bounds }) => intersectsBounds(bounds, area));
+}
+
+/** Returns the line's curve in map metres. It is built on demand, once for each map content. */
+export const getDrawnCurve = memoizeWeakly(({ line, anchorPosition }: DrawnLine): Curve =>
+  createCurve(getAbsolutePoints(line, anchorPosition), line.closed),
+);
+
+export function getEnclosingCircle({ bounds: { minX, minY, maxX, maxY } }: DrawnLine): Circle {
+  return {
+    center: { x: (minX + maxX) / 2, y: (minY + maxY) / 2 },
+    radius: Math.hypot(maxX - minX, maxY - minY) / 2,
+  };
 }

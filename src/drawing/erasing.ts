@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-import type { Point } from '../survey/types';
+import type { Point, SketchLine } from '../survey/types';
 import { expandBounds, getPointBounds } from './bounds';
 import {
   type Curve,
@@ -10,12 +10,13 @@ import {
   sampleCurve,
 } from './curve';
 import { fitNodes } from './curveFitting';
-import { type DrawnLine, findDrawnLines } from './drawnLines';
-import { getDistanceToPolyline, getMaxDistanceFromStart } from './polyline';
+import { type DrawnLine, findDrawnLines, getDrawnCurve, getEnclosingCircle } from './drawnLines';
+import { getDistanceToSegment, getMaxDistanceFromStart } from './polyline';
 import { getSymbolRadiusPoints, type MapContent } from './scene';
 import { findPointsInBounds, type PositionedPoint } from './sketchLayout';
 
 export const ERASER_RADIUS_POINTS = 14;
+const PATH_TOLERANCE_POINTS = 1;
 const CUT_PRECISION_POINTS = 0.25;
 /** A smaller remnant is erased too: it would be hard to see and to select. */
 const MIN_PIECE_SIZE_POINTS = 3;
@@ -23,7 +24,10 @@ const MIN_PIECE_SIZE_POINTS = 3;
 const PIECE_TOLERANCE = { points: 0.5, metres: 0.05 };
 const PIECE_SEGMENT_STEP_COUNT = 6;
 
-export interface ErasedLine extends DrawnLine {
+export interface ErasedLine {
+  line: SketchLine;
+  /** In map metres. */
+  curve: Curve;
   /** In ascending order, and apart from each other. */
   intervals: CurveInterval[];
 }
@@ -33,14 +37,29 @@ export interface Erasure {
   points: PositionedPoint[];
 }
 
-/** Finds the intervals by bisection, so that the work depends on the number of cuts, not on length. */
-function findErasedIntervals(curve: Curve, path: readonly Point[], scale: number): CurveInterval[] {
+/** One straight move of the eraser. */
+type Sweep = readonly [start: Point, end: Point];
+
+function measureDistanceToSweeps(point: Point, sweeps: readonly Sweep[]): number {
+  let distance = Infinity;
+  for (let index = 0; index < sweeps.length; index++) {
+    distance = Math.min(distance, getDistanceToSegment(point, sweeps[index][0], sweeps[index][1]));
+  }
+  return distance;
+}
+
+/** Bisects each segment, so that the work depends on the number of cuts, not on the line's length. */
+function findErasedIntervals(
+  curve: Curve,
+  sweeps: readonly Sweep[],
+  scale: number,
+): CurveInterval[] {
   const radius = ERASER_RADIUS_POINTS / scale;
   const intervals: CurveInterval[] = [];
 
   function visitInterval(start: number, end: number, maxSpeed: number): void {
     const middle = (start + end) / 2;
-    const clearance = getDistanceToPolyline(getCurvePoint(curve, middle), path) - radius;
+    const clearance = measureDistanceToSweeps(getCurvePoint(curve, middle), sweeps) - radius;
     // No point of the interval is further than this from its middle.
     const reach = (maxSpeed * (end - start)) / 2;
     if (Math.abs(clearance) < reach && reach * scale > CUT_PRECISION_POINTS) {
@@ -59,25 +78,39 @@ function findErasedIntervals(curve: Curve, path: readonly Point[], scale: number
   return intervals;
 }
 
+function findErasedLine(
+  drawnLine: DrawnLine,
+  sweeps: readonly Sweep[],
+  scale: number,
+): ErasedLine | null {
+  const { center, radius } = getEnclosingCircle(drawnLine);
+  const maxDistance = radius + ERASER_RADIUS_POINTS / scale;
+  const nearSweeps = sweeps.filter(
+    (sweep) => getDistanceToSegment(center, sweep[0], sweep[1]) <= maxDistance,
+  );
+  if (nearSweeps.length === 0) return null;
+  const curve = getDrawnCurve(drawnLine);
+  const intervals = findErasedIntervals(curve, nearSweeps, scale);
+  return intervals.length > 0 ? { line: drawnLine.line, curve, intervals } : null;
+}
+
 /** Returns what the eraser covers as it moves along `fingerPath`, between its samples too. */
 export function findErasure(
   content: MapContent,
   fingerPath: readonly Point[],
   scale: number,
 ): Erasure {
-  const path = simplify(fingerPath.slice(), CUT_PRECISION_POINTS / scale, true);
+  const path = simplify(fingerPath.slice(), PATH_TOLERANCE_POINTS / scale, true);
+  // The first sweep has no length: it is the touch-down.
+  const sweeps = path.map((point, index): Sweep => [path[Math.max(0, index - 1)], point]);
   const pointRadius = (ERASER_RADIUS_POINTS + getSymbolRadiusPoints(scale)) / scale;
   const area = expandBounds(getPointBounds(path), pointRadius);
   return {
     lines: findDrawnLines(content, area)
-      .map(({ line, curve }) => ({
-        line,
-        curve,
-        intervals: findErasedIntervals(curve, path, scale),
-      }))
-      .filter(({ intervals }) => intervals.length > 0),
+      .map((drawnLine) => findErasedLine(drawnLine, sweeps, scale))
+      .filter((erasedLine) => erasedLine !== null),
     points: findPointsInBounds(content.sketchPoints, content.network, content.view, area).filter(
-      ({ position }) => getDistanceToPolyline(position, path) <= pointRadius,
+      ({ position }) => measureDistanceToSweeps(position, sweeps) <= pointRadius,
     ),
   };
 }

@@ -5,7 +5,7 @@ import { getDistance } from '../survey/vectors';
 import { expandBounds, getPointBounds } from './bounds';
 import { getCenterlineLayout } from './centerline';
 import { type Curve, getMaxCurveSpeed, sampleCurve } from './curve';
-import { findDrawnLines } from './drawnLines';
+import { findDrawnLines, getDrawnCurve, getEnclosingCircle } from './drawnLines';
 import { findNearest, getDistanceToSegment, projectOnSegment } from './polyline';
 import { getSymbolRadiusPoints, type MapContent } from './scene';
 import { findPointsInBounds } from './sketchLayout';
@@ -15,7 +15,7 @@ export const HIT_RADIUS_POINTS = 24;
 const STATION_HIT_RADIUS_POINTS = 28;
 const SEGMENT_STEP_COUNT = 16;
 
-export interface CurveHit {
+interface CurveHit {
   /** See `Curve`. */
   position: number;
   distance: number;
@@ -27,7 +27,7 @@ export interface SketchHit extends CurveHit {
 }
 
 /** Returns the position on `curve` nearest to `point`, if it lies within `radius`. */
-export function findCurveHit(curve: Curve, point: Point, radius: number): CurveHit | null {
+function findCurveHit(curve: Curve, point: Point, radius: number): CurveHit | null {
   let hit: CurveHit | null = null;
   for (let index = 0; index < curve.segments.length; index++) {
     if (getDistance(curve.nodes[index], point) > getMaxCurveSpeed(curve, index) + radius) continue;
@@ -59,9 +59,15 @@ export function findSketchHit(
     position: 0,
     distance: getDistance(symbol.position, point) - symbolRadius,
   }));
-  for (const { line, curve } of findDrawnLines(content, area)) {
-    const curveHit = findCurveHit(curve, point, radius);
-    if (curveHit) hits.push({ kind: 'line', id: line.id, ...curveHit });
+  // In an overview a finger covers a thousand lines. Each hit rules out all that lie further off.
+  let lineRadius = radius;
+  for (const drawnLine of findDrawnLines(content, area)) {
+    const circle = getEnclosingCircle(drawnLine);
+    if (getDistance(circle.center, point) - circle.radius > lineRadius) continue;
+    const curveHit = findCurveHit(getDrawnCurve(drawnLine), point, lineRadius);
+    if (!curveHit) continue;
+    hits.push({ kind: 'line', id: drawnLine.line.id, ...curveHit });
+    lineRadius = curveHit.distance;
   }
   return findNearest(hits, ({ distance }) => distance, radius);
 }

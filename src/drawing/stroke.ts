@@ -4,7 +4,7 @@ import { getAbsolutePoints } from '../survey/anchoring';
 import { getMinNodeCount, type LineShape } from '../survey/sketchEdits';
 import type { Point } from '../survey/types';
 import { getDistance } from '../survey/vectors';
-import { expandBounds, getPointBounds } from './bounds';
+import { type Bounds, expandBounds, getPointBounds } from './bounds';
 import { fitNodes } from './curveFitting';
 import { findNearest, getMaxDistanceFromStart } from './polyline';
 import type { MapContent } from './scene';
@@ -14,7 +14,7 @@ import { findLinesInBounds } from './sketchLayout';
 
 /** A gloved finger slides this far during a tap. */
 export const TAP_MAX_DISTANCE_POINTS = 12;
-export const SNAP_RADIUS_POINTS = 16;
+const SNAP_RADIUS_POINTS = 16;
 /** The first nodes mark only the corners and the large bends; `fitNodes` adds the rest. */
 const OUTLINE_TOLERANCE_POINTS = 8;
 const FIT_TOLERANCE_POINTS = 1.7;
@@ -30,12 +30,8 @@ export function isTap(path: readonly Point[], scale: number): boolean {
   return getMaxDistanceFromStart(path) * scale <= TAP_MAX_DISTANCE_POINTS;
 }
 
-function findLineEnds(
-  { network, view, sketchLines }: MapContent,
-  near: Point[],
-  radius: number,
-): Point[] {
-  const area = expandBounds(getPointBounds(near), radius);
+/** Returns both ends of each open line that touches `area`. */
+export function findLineEnds({ network, view, sketchLines }: MapContent, area: Bounds): Point[] {
   return findLinesInBounds(sketchLines, network, view, area).flatMap(({ line, anchorPosition }) => {
     const ends = line.closed ? [] : [line.points[0], line.points[line.points.length - 1]];
     return getAbsolutePoints({ ...line, points: ends }, anchorPosition);
@@ -43,14 +39,13 @@ function findLineEnds(
 }
 
 export function findStrokeJoins(
-  content: MapContent,
+  lineEnds: readonly Point[],
   path: readonly Point[],
   scale: number,
 ): StrokeJoins {
   const radius = SNAP_RADIUS_POINTS / scale;
   const first = path[0];
   const last = path[path.length - 1];
-  const lineEnds = findLineEnds(content, [first, last], radius);
   const start = findNearest(lineEnds, (point) => getDistance(point, first), radius);
 
   // A short stroke ends near its start without having come back to it.
@@ -91,7 +86,8 @@ export function shapeStroke(
   scale: number,
 ): LineShape | null {
   if (isTap(path, scale)) return null;
-  const { start, end, isClosed } = findStrokeJoins(content, path, scale);
+  const area = expandBounds(getPointBounds(path), SNAP_RADIUS_POINTS / scale);
+  const { start, end, isClosed } = findStrokeJoins(findLineEnds(content, area), path, scale);
   const joined = start ? joinStart(path, start, scale) : path;
 
   if (isClosed) {

@@ -1,8 +1,10 @@
 import type { Point, SketchPointKind } from '../survey/types';
+import { expandBounds, getPointBounds } from './bounds';
 import { getCircleNodes, sampleCurve } from './curve';
-import { ERASER_RADIUS_POINTS, type Erasure } from './erasing';
+import { findDrawnLines } from './drawnLines';
+import { ERASER_RADIUS_POINTS, findErasure } from './erasing';
 import { PathBuilder } from './pathBuilder';
-import { getSymbolRadiusPoints } from './scene';
+import { getSymbolRadiusPoints, type MapContent } from './scene';
 import { getHandleIndices, type SelectedElement } from './selection';
 import { addSymbol } from './symbols';
 import type { Viewport } from './viewport';
@@ -31,7 +33,8 @@ export const EMPTY_FEEDBACK: ToolFeedback = {
   rings: '',
 };
 
-const ERASED_SEGMENT_STEP_COUNT = 12;
+const ERASED_SEGMENT_STEP_COUNT = 8;
+const MAX_PREVIEWED_LINE_COUNT = 40;
 
 /** Builds a ring as wide as the eraser, and as a fingertip, about each of `centers`. */
 export function buildRingsPath(centers: readonly Point[], viewport: Viewport): string {
@@ -52,7 +55,16 @@ export function buildSymbolPath(
   return path.build();
 }
 
-export function buildErasurePath({ lines, points }: Erasure, viewport: Viewport): string {
+/** Builds what the eraser covers on its way along `sweep`, or nothing in a crowded overview. */
+export function buildErasurePath(
+  content: MapContent,
+  sweep: readonly Point[],
+  viewport: Viewport,
+): string {
+  const area = expandBounds(getPointBounds(sweep), ERASER_RADIUS_POINTS / viewport.scale);
+  if (findDrawnLines(content, area).length > MAX_PREVIEWED_LINE_COUNT) return '';
+
+  const { lines, points } = findErasure(content, sweep, viewport.scale);
   const path = new PathBuilder(viewport);
   for (const { curve, intervals } of lines) {
     for (const interval of intervals) {

@@ -1,13 +1,16 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G, Path, type StrokeProps } from 'react-native-svg';
 
+import type { Theme } from '../../../../assets/theme';
+import { ERASER_RADIUS_POINTS } from '../../../../drawing/erasing';
 import { PATH_TRANSFORM, PATH_UNITS_PER_POINT } from '../../../../drawing/pathBuilder';
 import type { ToolFeedback } from '../../../../drawing/toolFeedback';
 import type { Size } from '../../../../drawing/viewport';
 import { useAppSelector } from '../../../../hook/useStore';
 import { useTheme } from '../../../../hook/useTheme';
+import type { SketchTool } from '../../../../redux/mapSlice';
 import { LINE_WIDTHS } from '../map/sceneLayer';
 import { getSelectionColor, getSelectionStrokes } from './selectionStrokes';
 
@@ -27,6 +30,19 @@ interface FeedbackPathProps {
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
+/** A line tool leaves ink, and the eraser a faint trail. */
+function getInkStroke(tool: SketchTool, theme: Theme): StrokeProps | null {
+  if (tool === 'wall' || tool === 'generic') {
+    return { stroke: theme.colors.wall, strokeWidth: LINE_WIDTHS[tool] };
+  }
+  if (tool !== 'erase') return null;
+  return {
+    stroke: getSelectionColor(theme),
+    strokeWidth: 2 * ERASER_RADIUS_POINTS,
+    strokeOpacity: 0.18,
+  };
+}
+
 function FeedbackPath({ feedback, path, color, width }: FeedbackPathProps): ReactNode {
   const animatedProps = useAnimatedProps(() => ({ d: feedback.get()[path] }));
   return (
@@ -45,20 +61,13 @@ export const LiveLayer = memo(function LiveLayer(props: LiveLayerProps): ReactNo
   const theme = useTheme();
   const { colors } = theme;
   const tool = useAppSelector((state) => state.map.tool);
+  const inkStroke = getInkStroke(tool, theme);
   const inkProps = useAnimatedProps(() => ({ d: inkPath.get() }));
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg width={size.width} height={size.height}>
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          {(tool === 'wall' || tool === 'generic') && (
-            <AnimatedPath
-              testID="live-ink"
-              animatedProps={inkProps}
-              stroke={colors.wall}
-              strokeWidth={LINE_WIDTHS[tool]}
-            />
-          )}
           <G transform={PATH_TRANSFORM}>
             <FeedbackPath
               feedback={feedback}
@@ -76,6 +85,9 @@ export const LiveLayer = memo(function LiveLayer(props: LiveLayerProps): ReactNo
               width={1.5}
             />
           </G>
+          {inkStroke && (
+            <AnimatedPath key={tool} testID="live-ink" animatedProps={inkProps} {...inkStroke} />
+          )}
         </G>
       </Svg>
     </View>

@@ -1,8 +1,8 @@
-import { findErasure } from '../../../../drawing/erasing';
+import { expandBounds, getPointBounds } from '../../../../drawing/bounds';
 import { findSketchHit } from '../../../../drawing/hitTesting';
 import type { MapContent } from '../../../../drawing/scene';
 import { findHandleHit, isSelectedElement, moveNodes } from '../../../../drawing/selection';
-import { findStrokeJoins, isTap } from '../../../../drawing/stroke';
+import { findLineEnds, findStrokeJoins, isTap } from '../../../../drawing/stroke';
 import {
   buildErasurePath,
   buildRingsPath,
@@ -20,6 +20,7 @@ import {
 import { selectMapContent } from '../../../../redux/selectors';
 import { addSketchPoint, drawStroke, eraseAlongPath } from '../../../../redux/sketchThunks';
 import type { Point, SketchLineType, SketchPointKind } from '../../../../survey/types';
+import { getDistance } from '../../../../survey/vectors';
 
 /** What a tool does with one touch. `path` is the finger's positions so far, in map metres. */
 export interface ToolSession {
@@ -27,6 +28,11 @@ export interface ToolSession {
   buildFeedback?(path: readonly Point[]): Partial<ToolFeedback>;
   planResult(path: readonly Point[]): AppThunk | null;
 }
+
+/** About the width of a tablet. */
+const MAX_STROKE_EXTENT_POINTS = 1200;
+/** The erased path grows once for each move of this length, not for each touch event. */
+const ERASER_STEP_POINTS = 6;
 
 function getLastPoint(path: readonly Point[]): Point {
   return path[path.length - 1];
@@ -41,11 +47,14 @@ function getTotalOffset(path: readonly Point[]): Point {
 function startLineSession(
   content: MapContent,
   viewport: Viewport,
+  origin: Point,
   type: SketchLineType,
 ): ToolSession {
+  const area = expandBounds(getPointBounds([origin]), MAX_STROKE_EXTENT_POINTS / viewport.scale);
+  const lineEnds = findLineEnds(content, area);
   return {
     buildFeedback(path) {
-      const { start, end, isClosed } = findStrokeJoins(content, path, viewport.scale);
+      const { start, end, isClosed } = findStrokeJoins(lineEnds, path, viewport.scale);
       const joins = [start ?? (isClosed ? path[0] : undefined), end];
       return {
         rings: buildRingsPath(
@@ -66,12 +75,17 @@ function startPointSession(viewport: Viewport, kind: SketchPointKind): ToolSessi
   };
 }
 
-function startEraseSession(content: MapContent, viewport: Viewport): ToolSession {
-  let erased = '';
+function startEraseSession(content: MapContent, viewport: Viewport, start: Point): ToolSession {
+  let erased = buildErasurePath(content, [start], viewport);
+  let sweepStart = start;
   return {
     buildFeedback(path) {
-      erased += buildErasurePath(findErasure(content, path.slice(-2), viewport.scale), viewport);
-      return { erased, rings: buildRingsPath([getLastPoint(path)], viewport) };
+      const point = getLastPoint(path);
+      if (getDistance(sweepStart, point) * viewport.scale >= ERASER_STEP_POINTS) {
+        erased += buildErasurePath(content, [sweepStart, point], viewport);
+        sweepStart = point;
+      }
+      return { erased, rings: buildRingsPath([point], viewport) };
     },
     planResult: (path) => eraseAlongPath(path, viewport.scale),
   };
@@ -112,11 +126,11 @@ export function startToolSession(state: RootState, viewport: Viewport, start: Po
   switch (tool) {
     case 'wall':
     case 'generic':
-      return startLineSession(selectMapContent(state), viewport, tool);
+      return startLineSession(selectMapContent(state), viewport, start, tool);
     case 'point':
       return startPointSession(viewport, pointKind);
     case 'erase':
-      return startEraseSession(selectMapContent(state), viewport);
+      return startEraseSession(selectMapContent(state), viewport, start);
     case 'select':
       return startSelectSession(state, viewport, start);
   }

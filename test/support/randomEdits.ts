@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addShot, commitChange, redo, undo } from '../../src/redux/editThunks';
 import { mapViewChanged, selectionChanged } from '../../src/redux/mapSlice';

@@ -20,7 +20,9 @@ export function AppShell(): ReactNode {
   const { systemUi } = useDevice();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const status = useAppSelector((state) => state.storage.status);
-  const theme = useAppSelector((state) => THEMES[state.settings.nightMode]);
+  const nightMode = useAppSelector((state) => state.settings.nightMode);
+  // The night mode is in the database. Without it, red is the one theme that is safe underground.
+  const theme = THEMES[status === 'open' ? nightMode : 'red'];
   const isReady = status !== 'opening' && (areFontsLoaded || fontError !== null);
   useAnnouncement(useAppSelector((state) => state.notice?.message));
   useAnnouncement(

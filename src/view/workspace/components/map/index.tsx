@@ -33,6 +33,11 @@ interface SurveyMapProps {
   bottomInset: number;
 }
 
+/** On a phone in landscape, the toolbar and a panel stand side by side, to save height. */
+function isWideAndShort({ width, height }: Size): boolean {
+  return width >= 730 && height < 500;
+}
+
 export function SurveyMap(props: SurveyMapProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
@@ -61,7 +66,8 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
   const { network, view } = content;
 
   const newestStation = lastShot && findReachedStation(network, lastShot);
-  const coveredHeight = bottomInset + (isSketching ? TOOLBAR_HEIGHT : 0);
+  const isToolbarInline = isSketching && isWideAndShort(size);
+  const coveredHeight = bottomInset + (isSketching && !isToolbarInline ? TOOLBAR_HEIGHT : 0);
   const camera = useCamera({
     content,
     size: { width: size.width, height: size.height - coveredHeight },
@@ -124,6 +130,7 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
         scale={viewport.scale}
         card={renderCard()}
         footer={footer}
+        isFooterInline={isToolbarInline}
         bottomInset={bottomInset}
         onFit={camera.fitAll}
       />

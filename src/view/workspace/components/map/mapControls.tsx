@@ -18,13 +18,15 @@ interface MapControlsProps {
   /** Replaces the bottom row while something on the map is selected, or a picker is open. */
   card: ReactNode;
   footer: ReactNode;
+  /** Puts the footer beside the bottom row, not below it. */
+  isFooterInline: boolean;
   bottomInset: number;
   onFit(): void;
 }
 
 /** Floats over the map, so that nothing here resizes it. */
 export function MapControls(props: MapControlsProps): ReactNode {
-  const { scale, card, footer, bottomInset, onFit } = props;
+  const { scale, card, footer, isFooterInline, bottomInset, onFit } = props;
   const dispatch = useAppDispatch();
   const view = useAppSelector(selectMapView);
   const isSketching = useAppSelector((state) => state.map.isSketching);
@@ -32,7 +34,7 @@ export function MapControls(props: MapControlsProps): ReactNode {
   const lengthUnit = useAppSelector((state) => selectSurveyInfo(state).lengthUnit);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingBottom: bottomInset }]}>
+    <View style={[StyleSheet.absoluteFill, styles.passThrough, { paddingBottom: bottomInset }]}>
       <View style={styles.top}>
         <View style={styles.topLeft}>
           <MapViewControl
@@ -44,41 +46,43 @@ export function MapControls(props: MapControlsProps): ReactNode {
         </View>
         {isSketching && <DoneButton />}
       </View>
-      <View style={styles.bottom}>
-        {isSketching && !card && <ToolHint />}
-        <NoticeBar />
-        {card || (
-          <View style={styles.buttonRow}>
-            <View style={styles.scale}>
-              <ScaleBar scale={scale} lengthUnit={lengthUnit} />
+      <View style={[styles.passThrough, isFooterInline && styles.inlineRow]}>
+        <View style={[styles.bottom, isFooterInline && styles.inlineCell]}>
+          {isSketching && !card && <ToolHint />}
+          <NoticeBar />
+          {card || (
+            <View style={styles.buttonRow}>
+              <View style={styles.scale}>
+                <ScaleBar scale={scale} lengthUnit={lengthUnit} />
+              </View>
+              {!isSketching && (
+                <RoundButton
+                  icon="arrow-undo-outline"
+                  label="Undo"
+                  isDisabled={!canUndo}
+                  onPress={() => dispatch(undo())}
+                />
+              )}
+              <RoundButton icon="scan-outline" label="Fit to screen" onPress={onFit} />
+              {!isSketching && (
+                <RoundButton
+                  icon="pencil"
+                  iconColor="accent"
+                  label="Sketch"
+                  onPress={() => dispatch(sketchModeChanged(true))}
+                />
+              )}
             </View>
-            {!isSketching && (
-              <RoundButton
-                icon="arrow-undo-outline"
-                label="Undo"
-                isDisabled={!canUndo}
-                onPress={() => dispatch(undo())}
-              />
-            )}
-            <RoundButton icon="scan-outline" label="Fit to screen" onPress={onFit} />
-            {!isSketching && (
-              <RoundButton
-                icon="pencil"
-                iconColor="accent"
-                label="Sketch"
-                onPress={() => dispatch(sketchModeChanged(true))}
-              />
-            )}
-          </View>
-        )}
+          )}
+        </View>
+        <View style={[styles.passThrough, isFooterInline && styles.inlineFooter]}>{footer}</View>
       </View>
-      {footer}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
   top: {
     flex: 1,
     flexDirection: 'row',
@@ -88,6 +92,9 @@ const styles = StyleSheet.create({
   },
   topLeft: { flex: 1, alignItems: 'flex-start', gap: 12, pointerEvents: 'box-none' },
   bottom: { gap: 8, padding: 10, pointerEvents: 'box-none' },
+  inlineRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  inlineCell: { flex: 1, paddingRight: 0, paddingBottom: 8 },
+  inlineFooter: { width: 380 },
   buttonRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
   scale: { flex: 1, alignItems: 'flex-start', paddingLeft: 6, pointerEvents: 'none' },
 });

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { StrokePath } from '../../../../components/strokePath';
 import type { HighlightShape } from '../../../../drawing/highlight';
-import { PathBuilder } from '../../../../drawing/pathBuilder';
+import { buildPolylinePath } from '../../../../drawing/polylinePath';
 import { getPreviewLeg } from '../../../../drawing/previewLeg';
 import type { MapContent } from '../../../../drawing/scene';
 import { type Frame, toScreenPoint } from '../../../../drawing/viewport';
@@ -39,11 +39,7 @@ export function MarkerLayer(props: MarkerLayerProps): ReactNode {
   const previewLeg = getPreviewLeg(draft, network, view);
   const selectedLeg = view === 'elevation' && selectedStation && findExtendableLeg(selectedStation);
 
-  function buildPath(points: readonly Point[]): string {
-    const path = new PathBuilder(frame);
-    path.addPolyline(points);
-    return path.build();
-  }
+  const buildPath = (points: readonly Point[]): string => buildPolylinePath(points, frame);
 
   function renderRing(center: Point, radius: number, color: string): ReactNode {
     const { x, y } = toScreenPoint(center, frame);

@@ -114,10 +114,11 @@ export function useMapGestures(
   useEffect(
     () => () => {
       isTracking.set(false);
+      isPanLocked.set(false);
       inkPath.set('');
       tool?.endTouch(false);
     },
-    [inkPath, isTracking, tool],
+    [inkPath, isPanLocked, isTracking, tool],
   );
 
   const gesture = useMemo(() => {
@@ -125,13 +126,12 @@ export function useMapGestures(
       'worklet';
       scheduleOnRN(commitViewport, liveViewport.get());
     };
-    const isToolActive = tool !== null;
 
     const pan = Gesture.Pan()
       .withTestId('map-pan')
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
-        if (isToolActive && isPanLocked.get()) return;
+        if (isPanLocked.get()) return;
         liveViewport.set(panViewport(liveViewport.get(), changeX, changeY));
       })
       .onEnd(commit);

@@ -29,6 +29,7 @@ interface FeedbackPathProps {
 }
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
+const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 /** A line tool leaves ink, and the eraser a faint trail. */
 function getInkStroke(tool: SketchTool, theme: Theme): StrokeProps | null {
@@ -49,6 +50,7 @@ function FeedbackPath({ feedback, path, color, width }: FeedbackPathProps): Reac
     <AnimatedPath
       testID={`live-${path}`}
       animatedProps={animatedProps}
+      {...ROUND_STROKE}
       stroke={color}
       strokeWidth={width * PATH_UNITS_PER_POINT}
     />
@@ -67,28 +69,32 @@ export const LiveLayer = memo(function LiveLayer(props: LiveLayerProps): ReactNo
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg width={size.width} height={size.height}>
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <G transform={PATH_TRANSFORM}>
-            <FeedbackPath
-              feedback={feedback}
-              path="erased"
-              color={colors.mapBackground}
-              width={4.5}
-            />
-            {getSelectionStrokes(theme).map(({ name, ...stroke }) => (
-              <FeedbackPath key={name} feedback={feedback} {...stroke} />
-            ))}
-            <FeedbackPath
-              feedback={feedback}
-              path="rings"
-              color={getSelectionColor(theme)}
-              width={1.5}
-            />
-          </G>
-          {inkStroke && (
-            <AnimatedPath key={tool} testID="live-ink" animatedProps={inkProps} {...inkStroke} />
-          )}
+        <G transform={PATH_TRANSFORM}>
+          <FeedbackPath
+            feedback={feedback}
+            path="erased"
+            color={colors.mapBackground}
+            width={4.5}
+          />
+          {getSelectionStrokes(theme).map(({ name, ...stroke }) => (
+            <FeedbackPath key={name} feedback={feedback} {...stroke} />
+          ))}
+          <FeedbackPath
+            feedback={feedback}
+            path="rings"
+            color={getSelectionColor(theme)}
+            width={1.5}
+          />
         </G>
+        {inkStroke && (
+          <AnimatedPath
+            key={tool}
+            testID="live-ink"
+            animatedProps={inkProps}
+            {...ROUND_STROKE}
+            {...inkStroke}
+          />
+        )}
       </Svg>
     </View>
   );

@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import Svg from 'react-native-svg';
 
 import { StrokePath } from '../../../../components/strokePath';
-import { PathBuilder } from '../../../../drawing/pathBuilder';
+import { buildPolylinePath } from '../../../../drawing/polylinePath';
 import {
   buildRingsPath,
   buildSelectionPaths,
@@ -37,15 +37,14 @@ export function SelectionLayer({ frame, feedback }: SelectionLayerProps): ReactN
   const { element, anchorPosition, nodes } = selected;
   const paths = buildSelectionPaths(selected, frame, !isMoveMode);
   const anchorColor = getSelectionColor(theme);
-  const link = new PathBuilder(frame);
-  link.addSegment(anchorPosition, findMidpoint(nodes));
+  const linkPath = buildPolylinePath([anchorPosition, findMidpoint(nodes)], frame);
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, visibilityStyle]}>
       <Svg width={frame.width} height={frame.height}>
         {element.anchorStation !== null && (
           <>
-            <StrokePath data={link.build()} color={anchorColor} width={1.4} isDashed />
+            <StrokePath data={linkPath} color={anchorColor} width={1.4} isDashed />
             <StrokePath
               testID="selection-anchor"
               data={buildRingsPath([anchorPosition], frame)}

@@ -31,7 +31,12 @@ function LineButtons({ line, isMoving }: { line: SketchLine; isMoving: boolean }
   const isWall = line.type === 'wall';
   return (
     <>
-      <ToolButton icon="addNode" label="Add node" onPress={() => dispatch(addNode())} />
+      <ToolButton
+        icon="addNode"
+        label="Add"
+        description="Add node"
+        onPress={() => dispatch(addNode())}
+      />
       <ToolButton
         icon="removeNode"
         label="Remove"

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import type {
   AnchoredRow,
+  Offset,
   Row,
   Shot,
   SketchLine,
@@ -13,6 +14,7 @@ import { getFirstError, validateShot } from '../survey/validation';
 import {
   fileSchema,
   infoSchema,
+  isOffsetValue,
   shotSchema,
   sketchLineSchema,
   sketchPointSchema,
@@ -38,7 +40,7 @@ function readNamed<Result>(getName: () => string, read: () => Result): Result {
   }
 }
 
-/** Reads each record of a list, numbered from 1 in messages. Ids and orders must be unique. */
+/** Reads each record of a list, numbered from 1 in messages. Ids must be unique. */
 function readList<T extends Row>(
   recordName: string,
   values: readonly unknown[],
@@ -46,16 +48,12 @@ function readList<T extends Row>(
 ): T[] {
   const rows: T[] = [];
   const ids = new Set<string>();
-  const orders = new Set<number>();
   readNamed(
     () => `${recordName} ${rows.length + 1}`,
     () => {
-      for (const value of values) {
-        const row = readRow(value, rows.length);
-        if (ids.has(row.id)) throw new InvalidRecordError('id is used twice');
-        if (orders.has(row.order)) throw new InvalidRecordError('order is used twice');
-        ids.add(row.id);
-        orders.add(row.order);
+      for (let index = 0; index < values.length; index++) {
+        const row = readRow(values[index], index);
+        if (ids.add(row.id).size === index) throw new InvalidRecordError('id is used twice');
         rows.push(row);
       }
     },
@@ -94,6 +92,28 @@ function readShot(value: unknown, info: SurveyInfo): Shot {
   return shot;
 }
 
+function sortShots(shots: Shot[]): Shot[] {
+  const isOutOfOrder = (shot: Shot, index: number, list: Shot[]): boolean =>
+    index > 0 && shot.order <= list[index - 1].order;
+  if (!shots.some(isOutOfOrder)) return shots;
+
+  const sorted = shots.slice().sort((first, second) => first.order - second.order);
+  const duplicate = sorted.find(isOutOfOrder);
+  if (!duplicate) return sorted;
+  throw new InvalidRecordError(`Shot ${shots.indexOf(duplicate) + 1}: order is used twice`);
+}
+
+/** Checks the nodes without a schema: one for each node would dominate the time of an import. */
+function readOffsets(values: readonly unknown[]): Offset[] {
+  const message = 'points must be two or more offsets (dx, dy) within 1,000 km';
+  if (values.length < 2) throw new InvalidRecordError(message);
+  return values.map((value) => {
+    const { dx, dy } = (value ?? {}) as Record<string, unknown>;
+    if (!isOffsetValue(dx) || !isOffsetValue(dy)) throw new InvalidRecordError(message);
+    return { dx, dy };
+  });
+}
+
 function readAnchoredRow(
   record: z.infer<typeof sketchLineSchema> | z.infer<typeof sketchPointSchema>,
   order: number,
@@ -121,21 +141,20 @@ export function readSurveyRecords(file: Record<string, unknown>): Survey {
     () => parseRecord(fileSchema, file),
   );
 
-  const shots = readList('Shot', lists.shots, (value) => readShot(value, info));
-  shots.sort((first, second) => first.order - second.order);
+  const shots = sortShots(readList('Shot', lists.shots, (value) => readShot(value, info)));
   const stationNames = new Set<string | null>();
-  for (const { fromName, toName } of shots) stationNames.add(fromName).add(toName);
+  shots.forEach((shot) => stationNames.add(shot.fromName).add(shot.toName));
 
   const sketchLines = readList('Sketch line', lists.sketchLines, (value, order): SketchLine => {
     const record = parseRecord(sketchLineSchema, value);
     const { type, closed } = record;
-    const points = record.points.map(({ dx, dy }) => ({ dx, dy }));
-    return { ...readAnchoredRow(record, order, stationNames), type, points, closed };
+    const points = readOffsets(record.points);
+    return Object.assign(readAnchoredRow(record, order, stationNames), { type, points, closed });
   });
   const sketchPoints = readList('Sketch point', lists.sketchPoints, (value, order): SketchPoint => {
     const record = parseRecord(sketchPointSchema, value);
     const { kind, dx, dy } = record;
-    return { ...readAnchoredRow(record, order, stationNames), kind, dx, dy };
+    return Object.assign(readAnchoredRow(record, order, stationNames), { kind, dx, dy });
   });
   return { info, shots, sketchLines, sketchPoints };
 }

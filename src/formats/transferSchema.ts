@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { Offset } from '../survey/types';
 import { MAX_DECLINATION_DEGREES, MAX_SKETCH_OFFSET_METRES } from '../survey/validation';
 
 /** Far below the largest safe integer, so that the orders of later shots stay distinct. */
@@ -79,22 +78,13 @@ export const shotSchema = createRecord({
   createdAt: shotTimestamp,
 });
 
-function isOffsetValue(value: unknown): boolean {
+export function isOffsetValue(value: unknown): value is number {
   return typeof value === 'number' && Math.abs(value) <= MAX_SKETCH_OFFSET_METRES;
 }
 
 const offsetValue = z.custom<number>(isOffsetValue, {
   error: 'must be a number of metres within 1,000 km',
 });
-
-// One predicate for the whole list: a schema for each node would dominate the time of an import.
-const nodes = z.custom<Offset[]>(
-  (points) =>
-    Array.isArray(points) &&
-    points.length >= 2 &&
-    points.every((point) => isOffsetValue(point?.dx) && isOffsetValue(point?.dy)),
-  { error: 'must be two or more offsets (dx, dy) within 1,000 km' },
-);
 
 const anchoredShape = {
   id: rowId,
@@ -106,7 +96,7 @@ const anchoredShape = {
 export const sketchLineSchema = createRecord({
   ...anchoredShape,
   type: createChoice(['wall', 'generic']),
-  points: nodes,
+  points: createList(),
   closed: z.boolean({ error: 'must be true or false' }),
 });
 

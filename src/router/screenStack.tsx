@@ -30,7 +30,12 @@ export function ScreenStack(): ReactNode {
         />
         <Stack.Screen name="SurveyInfo" component={SurveyInfoScreen} />
         <Stack.Screen name="ShotList" component={ShotListScreen} />
-        <Stack.Screen name="ShotEditor" component={ShotEditorScreen} />
+        {/* The rows of a detached FlashList can measure 0 pt, which makes it mount all of them. */}
+        <Stack.Screen
+          name="ShotEditor"
+          component={ShotEditorScreen}
+          options={{ detachPreviousScreen: false }}
+        />
         <Stack.Screen name="Loops" component={LoopsScreen} />
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

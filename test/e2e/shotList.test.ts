@@ -1,4 +1,4 @@
-import { typeShot } from '../../dev/browser/enterShot';
+import { tapKeys, typeShot } from '../../dev/browser/enterShot';
 import { buildSurvey, type ShotRow, STRAIGHT_PASSAGE } from '../support/builders';
 import { startApp } from './support/startApp';
 
@@ -9,14 +9,16 @@ async function openShotList(rows: ShotRow[]) {
   return app;
 }
 
-test('reaches the last of 25,000 shots while it mounts only a few rows', async () => {
+test('edits the last of 25,000 shots while it mounts only a few rows', async () => {
   const app = await openShotList(
     Array.from({ length: 25_000 }, (_, index) => [`${index}`, `${index + 1}`, 5, index % 360, 0]),
   );
 
-  await app.tap('Go to the last shot');
+  await app.tap('Newest first');
+  await app.tap(/^24999 to 25000/);
+  await tapKeys(app, ['7', 'Save']);
 
-  await app.getControl(/^24999 to 25000/).waitFor();
+  await app.getControl(/^24999 to 25000, length 7.00/).waitFor();
   expect(await app.page.getByRole('button', { name: /, length / }).count()).toBeLessThan(80);
 });
 

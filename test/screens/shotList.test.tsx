@@ -19,7 +19,7 @@ async function openShotList(rows: ShotRow[]) {
 function getRowLabels() {
   return screen
     .queryAllByRole('button', { name: /, length / })
-    .map((row) => row.props['accessibilityLabel']);
+    .map((row) => row.props.accessibilityLabel);
 }
 
 test('acceptance 3: a backsight that agrees is averaged, with no warning', async () => {
@@ -57,6 +57,14 @@ test('lists the shots in entry order', async () => {
     'A1 to splay, length 2.00 m, azimuth 90.0, inclination 0.0',
     'C1 to C2, length 5.00 m, azimuth –, inclination −90.0, disconnected',
   ]);
+});
+
+test('lists the newest shot first on request', async () => {
+  await openShotList(STRAIGHT_PASSAGE);
+
+  await press('Newest first');
+
+  expect(getRowLabels()[0]).toMatch(/^A2 to A3/);
 });
 
 test('filters to the shots with warnings', async () => {

@@ -78,7 +78,6 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           editable={isEditable}
           // The keypad edits only at the end of the text, so the caret stays there.
           selection={cursor && { start: isSelected ? 0 : text.length, end: text.length }}
-          selectTextOnFocus={!cursor && text !== ''}
           showSoftInputOnFocus={false}
           contextMenuHidden
           autoCapitalize="none"
@@ -86,7 +85,9 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           autoCorrect={false}
           spellCheck={false}
           allowFontScaling={false}
+          // Enter must keep the focus. React Native reads the first prop, react-native-web the second.
           submitBehavior="submit"
+          blurOnSubmit={false}
           onFocus={!cursor && isEditable ? selectField : undefined}
           onChangeText={(nextText) => sendInput({ type: 'setText', field, text: nextText })}
           onSubmitEditing={props.pressEnter}

@@ -86,7 +86,7 @@ export const ShotRow = memo(function ShotRow(props: ShotRowProps): ReactNode {
     >
       {hasLongName && (
         <AppText variant="label" color={color}>
-          {names.join(' → ')}
+          {names.join(' →\u00A0')}
         </AppText>
       )}
       <Cells
@@ -118,9 +118,9 @@ const styles = StyleSheet.create({
   highlighted: { paddingLeft: 9 },
   header: { paddingHorizontal: 13 },
   cells: { flexDirection: 'row' },
-  name: { flex: 1 },
-  length: { flex: 1.25, textAlign: 'right' },
-  angle: { flex: 1.1, textAlign: 'right' },
+  name: { flex: 1.12 },
+  length: { flex: 1.3, textAlign: 'right' },
+  angle: { flex: 1.04, textAlign: 'right' },
 });
 
 const COLUMN_STYLES = [styles.name, styles.name, styles.length, styles.angle, styles.angle];

@@ -14,6 +14,7 @@ import { filterShots, type ShotFilter } from '../../survey/shotReview';
 import type { Shot } from '../../survey/types';
 import type { ScreenProps } from '../../types/routes';
 import { FilterChips } from './components/filterChips';
+import { OrderToggle } from './components/orderToggle';
 import { ShotTable } from './components/shotTable';
 
 function NoMatches({ filter, hasQuery }: { filter: ShotFilter; hasQuery: boolean }): ReactNode {
@@ -30,9 +31,13 @@ export function ShotListScreen({ navigation }: ScreenProps<'ShotList'>): ReactNo
   const network = useAppSelector(selectNetwork);
   const [typedQuery, setTypedQuery] = useState('');
   const [filter, setFilter] = useState<ShotFilter>('all');
+  const [isNewestFirst, setIsNewestFirst] = useState(false);
   const [shotToDelete, setShotToDelete] = useState<Shot | null>(null);
   const query = useDeferredValue(typedQuery.trim());
-  const shotsByFilter = useMemo(() => filterShots(shots, network, query), [network, query, shots]);
+  const shotsByFilter = useMemo(
+    () => filterShots(isNewestFirst ? shots.slice().reverse() : shots, network, query),
+    [isNewestFirst, network, query, shots],
+  );
   const openShot = useCallback(
     (shot: Shot) => navigation.navigate('ShotEditor', { shotId: shot.id }),
     [navigation],
@@ -51,14 +56,23 @@ export function ShotListScreen({ navigation }: ScreenProps<'ShotList'>): ReactNo
           />
         ) : (
           <>
-            <SearchField label="Find a station" value={typedQuery} onChangeText={setTypedQuery} />
+            <View style={styles.searchRow}>
+              <View style={styles.search}>
+                <SearchField
+                  label="Find a station"
+                  value={typedQuery}
+                  onChangeText={setTypedQuery}
+                />
+              </View>
+              <OrderToggle isNewestFirst={isNewestFirst} onChange={setIsNewestFirst} />
+            </View>
             <FilterChips shotsByFilter={shotsByFilter} value={filter} onChange={setFilter} />
             {shotsByFilter[filter].length === 0 ? (
               <NoMatches filter={filter} hasQuery={query !== ''} />
             ) : (
               // The key starts each new result at its first row.
               <ShotTable
-                key={`${filter}:${query}`}
+                key={`${filter}:${isNewestFirst}:${query}`}
                 shots={shotsByFilter[filter]}
                 network={network}
                 onOpen={openShot}
@@ -84,5 +98,7 @@ export function ShotListScreen({ navigation }: ScreenProps<'ShotList'>): ReactNo
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 10, paddingTop: 6 },
+  searchRow: { flexDirection: 'row', gap: 6 },
+  search: { flex: 1 },
   notice: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: 12 },
 });

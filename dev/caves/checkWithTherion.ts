@@ -12,8 +12,8 @@ import { runTherion, type TherionResult } from './runTherion';
 const TOLERANCE_METRES = 0.02;
 const SEED = 5;
 const DIRECTIONS: ExtendDirection[] = ['left', 'right', 'vertical'];
-/** Small enough for the longest elevation to fit on a PDF page. */
-const PDF_SCALE = 5000;
+/** A 50 km cave needs a small scale to fit a page, and its station symbols exhaust TeX's memory. */
+const PDF_LAYOUT = 'scale 1 5000\nsymbol-hide point station';
 const MAX_REPORTED_STATION_COUNT = 5;
 
 function compareStations(network: Network, result: TherionResult): string[] {
@@ -41,9 +41,9 @@ function compareStations(network: Network, result: TherionResult): string[] {
  * Compiles the survey's Therion export, and returns each problem and each difference from the app.
  * Therion adjusts loops, so positions are compared only in a survey that has none.
  */
-export function compareWithTherion(survey: Survey, pdfScale?: number): string[] {
+export function compareWithTherion(survey: Survey, pdfLayout?: string): string[] {
   const network = getNetwork(survey, DEFAULT_SETTINGS);
-  const result = runTherion(writeTherion(survey, DEFAULT_SETTINGS), pdfScale);
+  const result = runTherion(writeTherion(survey, DEFAULT_SETTINGS), pdfLayout);
   if (result.problems.length > 0) return result.problems;
 
   const legs = network.legs.filter((leg) => leg.from.isConnected);
@@ -87,7 +87,7 @@ function createLoopFreeVariant(survey: Survey): Survey {
 export function checkWithTherion(caves: Cave[]): string[] {
   return caves.flatMap(({ name, survey }) => {
     const failures = [
-      ...compareWithTherion(survey, PDF_SCALE).map((failure) => `${name}: ${failure}`),
+      ...compareWithTherion(survey, PDF_LAYOUT).map((failure) => `${name}: ${failure}`),
       ...compareWithTherion(createLoopFreeVariant(survey)).map(
         (failure) => `${name} with flips and reversed shots: ${failure}`,
       ),

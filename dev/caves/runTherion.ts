@@ -36,29 +36,31 @@ function parsePositions(sql: string): Map<string, Vector> {
 
 function parseExtendedPositions(xvi: string): Map<string, Point> {
   const stationList = xvi.slice(xvi.indexOf('set XVIstations'), xvi.indexOf('set XVIshots'));
-  const rows = stationList.matchAll(/\{ *(-?[\d.]+) +(-?[\d.]+) (\S+)\}/g);
+  const rows = Array.from(stationList.matchAll(/\{ *(-?[\d.]+) +(-?[\d.]+) (\S+)\}/g));
+  // A station has a row for each of its shots. The first counts: a hidden splay's row is arbitrary.
   return new Map(
-    Array.from(rows, ([, x, y, name]) => [
-      name,
-      { x: Number(x) / XVI_PIXELS_PER_METRE, y: Number(y) / XVI_PIXELS_PER_METRE },
-    ]),
+    rows
+      .reverse()
+      .map(([, x, y, name]) => [
+        name,
+        { x: Number(x) / XVI_PIXELS_PER_METRE, y: Number(y) / XVI_PIXELS_PER_METRE },
+      ]),
   );
 }
 
-/** The station symbols of a 50 km cave would exhaust TeX's memory. */
-function writePdfExports(scale: number): string[] {
+function writePdfExports(layout: string): string[] {
   return [
-    `layout check\nscale 1 ${scale}\nsymbol-hide point station\nendlayout`,
+    `layout check\n${layout}\nendlayout`,
     'export map -projection plan -layout check -output plan.pdf',
     'export map -projection extended -layout check -output extended.pdf',
   ];
 }
 
-/** Compiles `source` with the `therion` on `PATH`, to a plan and an elevation at 1:`pdfScale` if given. */
-export function runTherion(source: string, pdfScale?: number): TherionResult {
+/** Compiles `source` with the `therion` on `PATH`, also to PDF if given the body of a layout. */
+export function runTherion(source: string, pdfLayout?: string): TherionResult {
   const directory = mkdtempSync(path.join(tmpdir(), 'karstline-therion-'));
   const readOutput = (name: string): string => readFileSync(path.join(directory, name), 'utf8');
-  const pdfExports = pdfScale ? writePdfExports(pdfScale) : [];
+  const pdfExports = pdfLayout ? writePdfExports(pdfLayout) : [];
   try {
     writeFileSync(path.join(directory, 'survey.th'), source);
     writeFileSync(

@@ -40,14 +40,14 @@ export function ExportActions({ fileExport, job, isSlow }: ExportActionsProps): 
               label="Save to device"
               variant="secondary"
               isDisabled={step !== null}
-              onPress={() => start(job, 'save')}
+              onPress={() => void start(job, 'save')}
               style={styles.button}
             />
             <ActionButton
               label="Share"
               icon="share-outline"
               isDisabled={step !== null}
-              onPress={() => start(job, 'share')}
+              onPress={() => void start(job, 'share')}
               style={styles.button}
             />
           </>

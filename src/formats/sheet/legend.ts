@@ -1,5 +1,6 @@
 import { getScaleBar } from '../../drawing/mapScale';
 import { PathBuilder } from '../../drawing/pathBuilder';
+import { formatNumber } from '../../survey/numberText';
 import type { MapView, Point, SurveyInfo } from '../../survey/types';
 import { formatRounded, toSingleLine, truncateText } from '../text';
 import type { Sheet } from './sheetLayout';
@@ -34,15 +35,16 @@ const TITLE_FONT_SIZE = 20;
 const CAPTION_FONT_SIZE = 12;
 /** A generous mean character width, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.66;
-const MAX_NAME_LENGTH = 80;
+/** Even in characters of double width, the heading then fits within the largest PNG. */
+const MAX_NAME_LENGTH = 64;
 const NORTH_ARROW_WIDTH = 48;
 const MAX_SCALE_BAR_WIDTH = 220;
 const SCALE_BAR_DIVISION_COUNT = 5;
 const VIEW_NAMES: Record<MapView, string> = { plan: 'Plan', elevation: 'Extended elevation' };
 
-/** For example "1:2000". */
+/** For example "1:2000" or "1:20,000". */
 export function formatMapScale(scaleDenominator: number): string {
-  return `1:${scaleDenominator}`;
+  return `1:${scaleDenominator < 10_000 ? scaleDenominator : formatNumber(scaleDenominator, 0)}`;
 }
 
 export function getHeading(info: SurveyInfo, view: MapView, scaleDenominator: number): Heading {

@@ -1,13 +1,15 @@
 import { getFarStation, getLegExtend } from '../../survey/elevation';
 import type { Leg, Network } from '../../survey/networkTypes';
 import type { Survey, SurveyInfo } from '../../survey/types';
-import { formatRounded, toSingleLine } from '../text';
+import { formatRounded, toSingleLine, truncateText } from '../text';
 import { writeShotLines } from './shotLines';
 import { getTherionNames } from './stationNames';
 import { quoteString, writeBlock, writeComment } from './syntax';
 
 /** The station that is fixed in a survey with no shots. */
 const EMPTY_SURVEY_ORIGIN = 'A0';
+/** Shorter than the limit of `quoteString`, which would cut off the slash. */
+const MAX_MEMBER_LENGTH = 100;
 const LENGTH_UNIT_NAMES = { m: 'meters', ft: 'feet' };
 const ANGLE_UNIT_NAMES = { deg: 'degrees', grad: 'grads' };
 
@@ -17,7 +19,7 @@ export function getOriginName(network: Network): string {
 
 /** Therion takes a person as "GIVEN NAMES/SURNAME", with exactly one slash. */
 function writeTeamMember(member: string): string[] {
-  const words = toSingleLine(member).match(/[^\s/]+/g);
+  const words = truncateText(toSingleLine(member), MAX_MEMBER_LENGTH).match(/[^\s/]+/g);
   if (!words) return [];
   return [`team ${quoteString(`${words.slice(0, -1).join(' ')}/${words[words.length - 1]}`)}`];
 }

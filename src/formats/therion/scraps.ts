@@ -1,4 +1,6 @@
 import { buildCurve, type CurveSegment, getCircleNodes } from '../../drawing/curve';
+import { getLoops } from '../../survey/loops';
+import { memoizeWeakly } from '../../survey/memoize';
 import type { Network, Station } from '../../survey/networkTypes';
 import { projectStation } from '../../survey/projection';
 import type { MapView, Point } from '../../survey/types';
@@ -9,19 +11,25 @@ import type { SketchPiece } from './sketchPieces';
 import { getTherionNames } from './stationNames';
 import { writeBlock } from './syntax';
 
-export interface Scrap {
-  id: string;
-  lines: string[];
-}
-
-export const PROJECTIONS: Record<MapView, string> = { plan: 'plan', elevation: 'extended' };
+const PROJECTIONS: Record<MapView, string> = { plan: 'plan', elevation: 'extended' };
 
 // Without these options Therion warns of an open outline, or crops what lies outside it.
 const LINE_TYPES = { wall: 'wall -outline none -clip off', generic: 'border -clip off' };
 const POINT_TYPES = { boulder: 'blocks', water: 'water', entrance: 'entrance' };
 const PITCH_RADIUS_METRES = 0.9;
-/** Therion turns and scales a scrap to fit its stations, which goes wrong if they nearly coincide. */
 const MIN_STATION_SPREAD_METRES = 2;
+const MIN_SPREAD_PER_MISCLOSURE = 4;
+
+/**
+ * Therion turns and scales a scrap to fit its adjusted stations. That goes wrong if they nearly
+ * coincide, or if closing a loop moves them by much of their spread; one station is then safer.
+ */
+const getMinStationSpread = memoizeWeakly((network: Network): number =>
+  getLoops(network).reduce(
+    (metres, { misTotal }) => Math.max(metres, MIN_SPREAD_PER_MISCLOSURE * misTotal),
+    MIN_STATION_SPREAD_METRES,
+  ),
+);
 
 function formatPoint({ x, y }: Point): string {
   return `${formatRounded(x, 3)} ${formatRounded(y, 3)}`;
@@ -69,7 +77,7 @@ function writeStationPoints(
   const firstPosition = projectStation(stations[0], view);
   const isSpread = stations.some(
     (station) =>
-      getDistance(projectStation(station, view), firstPosition) >= MIN_STATION_SPREAD_METRES,
+      getDistance(projectStation(station, view), firstPosition) >= getMinStationSpread(network),
   );
   const { names } = getTherionNames(network);
   return (isSpread ? stations : [stations[0]]).map((station) =>
@@ -77,12 +85,12 @@ function writeStationPoints(
   );
 }
 
-/** Writes the pieces of `view` as scraps in metres, one for each `scrapKey`. */
+/** Returns the lines of one scrap, in metres, for each `scrapKey` among the pieces of `view`. */
 export function writeScraps(
   pieces: readonly SketchPiece[],
   view: MapView,
   network: Network,
-): Scrap[] {
+): string[][] {
   const piecesByKey = new Map<string, SketchPiece[]>();
   for (const piece of pieces) {
     if (piece.element.view !== view) continue;
@@ -90,10 +98,13 @@ export function writeScraps(
     if (group) group.push(piece);
     else piecesByKey.set(piece.scrapKey, [piece]);
   }
+  // With no leg and no scrap, Therion's elevation has no page size. The origin gives it one.
+  if (view === 'elevation' && network.stations.length === 0 && piecesByKey.size === 0) {
+    piecesByKey.set('origin', []);
+  }
   return Array.from(piecesByKey.values(), (group, index) => {
-    const id = `${view}-${index + 1}`;
     const body = writeStationPoints(group, view, network).concat(group.flatMap(writePiece));
-    const options = `${id} -projection ${PROJECTIONS[view]} -scale [1 1 m]`;
-    return { id, lines: writeBlock('scrap', options, body) };
+    const options = `${view}-${index + 1} -projection ${PROJECTIONS[view]} -scale [1 1 m]`;
+    return writeBlock('scrap', options, body);
   });
 }

@@ -76,9 +76,10 @@ export function writeShotLines(shots: readonly Shot[], network: Network): string
   }
 
   const parallelSplays = findParallelSplays(network);
-  return shots.flatMap((shot) =>
-    parallelSplays.has(shot)
-      ? writeBlock('group', '', ['extend hide', writeShot(shot)])
-      : writeShot(shot),
+  const lines = shots.filter((shot) => !parallelSplays.has(shot)).map(writeShot);
+  if (parallelSplays.size === 0) return lines;
+  return lines.concat(
+    '# Therion cannot project these splays in the extended elevation, as each lies along a leg.',
+    writeBlock('group', '', ['extend hide'].concat(Array.from(parallelSplays, writeShot))),
   );
 }

@@ -35,8 +35,9 @@ const MAX_STATION_REACH_METRES = 350;
 
 const ORIGIN: Point = { x: 0, y: 0 };
 
+/** One cell is centred on the origin, so that a small cave is one scrap. */
 function getCellKey({ x, y }: Point): string {
-  return `${Math.floor(x / CELL_METRES)},${Math.floor(y / CELL_METRES)}`;
+  return `${Math.round(x / CELL_METRES)},${Math.round(y / CELL_METRES)}`;
 }
 
 function getStationPosition(station: Station | undefined, view: MapView): Point {

@@ -1,5 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExportActions } from '../../components/exportActions';
 import { type ExportJob, useFileExport } from '../../components/exportActions/useFileExport';
@@ -7,8 +7,8 @@ import { isLargeSurvey, useTextExportJobs } from '../../components/exportActions
 import { Header } from '../../components/header';
 import type { IconName } from '../../components/icon';
 import { MapViewControl } from '../../components/mapViewControl';
-import { Screen } from '../../components/screen';
-import { ScrollColumn } from '../../components/scrollColumn';
+import { Screen, screenStyles } from '../../components/screen';
+import { SCROLL_PROPS } from '../../components/scrollColumn';
 import { type ExportFormat, getExportFileName, MIME_TYPES } from '../../formats/fileNames';
 import { listPngLayouts, type PngLayout } from '../../formats/sheet/pngSheet';
 import { useAppSelector } from '../../hook/useStore';
@@ -58,6 +58,7 @@ export function ExportScreen(): ReactNode {
   const [format, setFormat] = useState<ExportFormat>('transfer');
   const [scaleDenominator, setScaleDenominator] = useState(DEFAULT_SCALE_DENOMINATOR);
   const [background, setBackground] = useState<PngBackground>('white');
+  const scrollRef = useRef<ScrollView>(null);
   const fileExport = useFileExport();
   const createTextJob = useTextExportJobs();
   const { canvasProps, capturePng } = usePngCapture();
@@ -83,20 +84,30 @@ export function ExportScreen(): ReactNode {
     }),
   };
 
+  /** Therion's card is the last, so its notice would otherwise open below the fold. */
+  function revealTherionNotice(): void {
+    if (format === 'therion') scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <Screen>
       <Header title="Export" hasMenu />
-      <ScrollColumn contentContainerStyle={styles.column}>
+      <ScrollView
+        ref={scrollRef}
+        {...SCROLL_PROPS}
+        contentContainerStyle={[screenStyles.column, styles.body]}
+        onContentSizeChange={revealTherionNotice}
+      >
         <ExportPreview content={content} background={isPng ? background : 'white'} />
         <MapViewControl value={view} onChange={setView} />
-        <View role="radiogroup" aria-label="Format" style={styles.column}>
+        <View role="radiogroup" aria-label="Format" style={styles.formats}>
           {FORMATS.map(({ format: value, description, ...option }) => (
             <OptionCard
               key={value}
               {...option}
               description={
                 value === 'png' && pngLayout
-                  ? `Picture of the ${view}, ${formatPixelSize(pngLayout)}`
+                  ? `Picture, ${formatPixelSize(pngLayout)}`
                   : description
               }
               isSelected={value === format}
@@ -112,11 +123,11 @@ export function ExportScreen(): ReactNode {
                   onBackgroundChange={setBackground}
                 />
               )}
+              {format === 'therion' && <TherionNotice />}
             </OptionCard>
           ))}
         </View>
-      </ScrollColumn>
-      {format === 'therion' && <TherionNotice />}
+      </ScrollView>
       <ExportActions
         fileExport={fileExport}
         job={isPng ? pngJob : createTextJob(format, view)}
@@ -128,5 +139,6 @@ export function ExportScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: 8 },
+  body: { gap: 8, paddingTop: 6, paddingBottom: 12 },
+  formats: { gap: 8 },
 });

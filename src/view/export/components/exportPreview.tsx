@@ -6,7 +6,7 @@ import { RADIUS } from '../../../assets/theme';
 import { AppText } from '../../../components/appText';
 import { isEmptyBounds } from '../../../drawing/bounds';
 import { buildScene, getContentBounds, type MapContent } from '../../../drawing/scene';
-import { createUniformPadding, fitViewport, type Size } from '../../../drawing/viewport';
+import { fitViewport, type Size } from '../../../drawing/viewport';
 import { LIGHT_PRINT_COLORS, type PrintColors } from '../../../formats/sheet/printStyle';
 import { createStylesHook, useTheme } from '../../../hook/useTheme';
 import { PNG_BACKGROUNDS, type PngBackground } from '../pngBackgrounds';
@@ -17,10 +17,10 @@ interface ExportPreviewProps {
   background: PngBackground;
 }
 
-const PREVIEW_HEIGHT = 176;
+const PREVIEW_HEIGHT = 164;
 /** The scene is laid out this many times larger than it is shown, like a sheet seen from afar. */
 const REDUCTION = 1.6;
-const PADDING = createUniformPadding(18);
+const PADDING = { top: 16, right: 48, bottom: 16, left: 48 };
 const CHECKER_SIZE = 16;
 
 function usePreviewColors(background: PngBackground): PrintColors {

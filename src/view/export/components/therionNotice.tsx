@@ -1,9 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, useCardStyles } from '../../../components/card';
 import { IconMessage } from '../../../components/iconMessage';
-import { screenStyles } from '../../../components/screen';
 import {
   findTherionDifferences,
   type TherionDifferences,
@@ -34,9 +32,8 @@ function describeDifferences(differences: TherionDifferences): string[] {
   return messages;
 }
 
-/** Says how the Therion file will differ from the survey, if it does. It stays in view above Share. */
+/** Says how the Therion file will differ from the survey, if it does. */
 export function TherionNotice(): ReactNode {
-  const cardStyles = useCardStyles();
   const survey = useAppSelector(selectSurvey);
   const settings = useAppSelector(selectSettings);
   const messages = useMemo(
@@ -46,16 +43,14 @@ export function TherionNotice(): ReactNode {
   useAnnouncement(messages.join(' '));
   if (messages.length === 0) return null;
   return (
-    <View style={screenStyles.column}>
-      <Card style={[cardStyles.warning, styles.notice]}>
-        {messages.map((message) => (
-          <IconMessage key={message} icon="warning" color="warning" message={message} />
-        ))}
-      </Card>{' '}
+    <View style={styles.notice}>
+      {messages.map((message) => (
+        <IconMessage key={message} icon="warning" color="warning" message={message} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: 8, marginVertical: 8, paddingVertical: 10 },
+  notice: { gap: 8, paddingHorizontal: 14, paddingBottom: 12 },
 });

@@ -25,7 +25,7 @@ const FORMATS: { format: ExportFormat; label: string; description: string; icon:
   {
     format: 'transfer',
     label: 'App transfer file',
-    description: 'Move this survey to another phone',
+    description: 'Move it to another phone',
     icon: 'phone-portrait-outline',
   },
   { format: 'png', label: 'PNG', description: 'Picture, to scale', icon: 'image-outline' },

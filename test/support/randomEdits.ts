@@ -26,10 +26,11 @@ import { planStationRename } from '../../src/survey/stationRename';
 import type { Shot, Survey } from '../../src/survey/types';
 import { buildCirclePath } from './sketchShapes';
 
-/** One user action, which makes at most one undo step. `name` describes it in a counterexample. */
+/** One user action, which makes at most one undo step. */
 export interface Edit {
-  name: string;
   thunk: AppThunk;
+  /** Describes the edit in a counterexample. */
+  toString(): string;
 }
 
 /** Screen points per metre. */
@@ -58,7 +59,7 @@ function defineEdit<Args extends unknown[]>(
   createThunk: (...args: Args) => AppThunk,
 ): fc.Arbitrary<Edit> {
   return fc.tuple<Args>(...arbitraries).map((args) => ({
-    name: `${name} ${JSON.stringify(args)}`,
+    toString: () => `${name} ${JSON.stringify(args)}`,
     thunk: createThunk(...args),
   }));
 }

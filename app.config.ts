@@ -43,6 +43,8 @@ const config: ExpoConfig = {
       : [...UNUSED_PERMISSIONS, 'android.permission.INTERNET'],
   },
   plugins: [
+    // Android would otherwise put a pale scrim behind its navigation buttons.
+    ['expo-navigation-bar', { enforceContrast: false, style: 'light' }],
     [
       'expo-splash-screen',
       { image: MARK_IMAGE, imageWidth: 240, backgroundColor: LAUNCH_BACKGROUND_COLOR },

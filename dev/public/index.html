@@ -27,6 +27,9 @@
         color: currentColor;
         background: color-mix(in srgb, currentColor 25%, transparent);
       }
+      svg {
+        font-family: sans-serif;
+      }
     </style>
   </head>
   <body>

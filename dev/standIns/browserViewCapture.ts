@@ -6,6 +6,8 @@ export const browserViewCapture: ViewCapture = {
     const element = view as unknown as HTMLElement;
     const svg = element.querySelector('svg');
     if (!svg) throw new Error('The captured view contains no SVG element');
+    // The image does not see the page's style sheet.
+    svg.style.fontFamily = 'sans-serif';
     const image = new Image();
     image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(svg))}`;
     await image.decode();

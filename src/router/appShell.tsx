@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -43,9 +44,15 @@ export function AppShell(): ReactNode {
   }, [isReady, systemUi, theme]);
 
   if (!isReady) return null;
+  // The system's bars cannot be red, so red mode hides them.
+  const systemBarProps = {
+    hidden: theme.isRed,
+    style: theme.colorScheme === 'dark' ? 'light' : 'dark',
+  } as const;
   return (
     <ThemeContext value={theme}>
-      <StatusBar hidden={theme.isRed} style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar {...systemBarProps} />
+      <NavigationBar {...systemBarProps} />
       {status === 'open' ? (
         <RecoveryBoundary>
           <Router />

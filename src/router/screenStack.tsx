@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 
+import { useTheme } from '../hook/useTheme';
 import type { RouteParams } from '../types/routes';
 import { ExportScreen } from '../view/export';
 import { LoopsScreen } from '../view/loops';
@@ -16,8 +17,11 @@ import { WorkspaceScreen } from '../view/workspace';
 const Stack = createStackNavigator<RouteParams>();
 
 export function ScreenStack(): ReactNode {
+  const { isRed } = useTheme();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, autoHideHomeIndicator: isRed }}
+    >
       <Stack.Screen name="SurveyList" component={SurveyListScreen} />
       <Stack.Screen name="NewSurvey" component={NewSurveyScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

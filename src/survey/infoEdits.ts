@@ -20,7 +20,8 @@ export function canKeepNumbers(survey: Survey, units: Units): boolean {
 function transformOffset({ dx, dy }: Offset, scale: number, radians: number): Offset {
   const cosine = Math.cos(radians);
   const sine = Math.sin(radians);
-  return { dx: scale * (dx * cosine + dy * sine), dy: scale * (dy * cosine - dx * sine) };
+  // Adding 0 turns -0, which JSON cannot hold, into 0.
+  return { dx: scale * (dx * cosine + dy * sine) + 0, dy: scale * (dy * cosine - dx * sine) + 0 };
 }
 
 /**

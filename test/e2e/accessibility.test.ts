@@ -10,7 +10,7 @@ function findControlFaults(minSize: number) {
     '[tabindex="0"], button, input, textarea',
   );
   return Array.from(controls)
-    .filter((control) => control.offsetWidth > 0 && !control.closest('[aria-hidden="true"]'))
+    .filter((control) => control.offsetHeight > 0 && !control.closest('[aria-hidden="true"]'))
     .flatMap((control) => {
       const name = control.ariaLabel ?? control.innerText;
       const hasRole = control.role !== null || control.tagName !== 'DIV';

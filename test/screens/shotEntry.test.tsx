@@ -263,3 +263,13 @@ describe('renders', () => {
     expect(await countRenders(() => getFormControl('7'), SHOT_KEYS)).toBe(0);
   });
 });
+
+test('a focus event that arrives after Next does not move the cursor back', async () => {
+  await openEmptySurvey();
+  await pressKeys('5', 'Next', '1');
+
+  await fireEvent(getFormControl('Length'), 'focus');
+  await pressKeys('2');
+
+  expect(getFormControl('Azimuth')).toHaveDisplayValue('12');
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,7 +36,8 @@ export function Dialog(props: DialogProps): ReactNode {
   return (
     <Modal
       transparent
-      animationType="fade"
+      // iOS ignores a dismissal that comes during the fade-in, and then blocks every touch.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -49,9 +49,12 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
   const isScreenFocused = useIsFocused();
   const input = useRef<TextInput>(null);
   const [width, setWidth] = useState(Infinity);
+  const isFocusRequested = useRef(false);
 
   useEffect(() => {
-    if (cursor && isScreenFocused) input.current?.focus();
+    if (!cursor || !isScreenFocused || input.current?.isFocused()) return;
+    isFocusRequested.current = true;
+    input.current?.focus();
   }, [cursor, isScreenFocused]);
 
   const isEditable = disabledText === undefined;
@@ -61,12 +64,18 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
   const isSelected = cursor !== undefined && cursor.typedText !== text;
   const selectField = (): void => sendInput({ type: 'focusField', field });
 
+  /** A phone reports a requested focus late, when the cursor may have moved to the next field. */
+  function handleFocus(): void {
+    if (!isFocusRequested.current && !cursor) selectField();
+    isFocusRequested.current = false;
+  }
+
   return (
     <View style={{ flex }}>
       <View
         style={styles.field}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        onTouchEnd={cursor && selectField}
+        onTouchEnd={isEditable ? selectField : undefined}
       >
         <TextInput
           {...themedProps}
@@ -79,6 +88,7 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           // The keypad edits only at the end of the text, so the caret stays there.
           selection={cursor && { start: isSelected ? 0 : text.length, end: text.length }}
           showSoftInputOnFocus={false}
+          disableKeyboardShortcuts
           contextMenuHidden
           autoCapitalize="none"
           autoComplete="off"
@@ -88,7 +98,7 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           // Enter must keep the focus. React Native reads the first prop, react-native-web the second.
           submitBehavior="submit"
           blurOnSubmit={false}
-          onFocus={!cursor && isEditable ? selectField : undefined}
+          onFocus={isEditable ? handleFocus : undefined}
           onChangeText={(nextText) => sendInput({ type: 'setText', field, text: nextText })}
           onSubmitEditing={props.pressEnter}
           style={[

@@ -7,7 +7,7 @@ import type { Scene } from '../../../drawing/scene';
 import { buildLegend } from '../../../formats/sheet/legend';
 import type { PngLayout } from '../../../formats/sheet/pngSheet';
 import { LEGEND_STROKE_WIDTH, type PrintColors } from '../../../formats/sheet/printStyle';
-import { PRINT_FONT_FAMILY, PrintScene } from './printScene';
+import { PrintScene } from './printScene';
 
 export interface PngCanvasProps {
   layout: PngLayout;
@@ -39,7 +39,7 @@ export const PngCanvas = memo(function PngCanvas(props: PngCanvasProps): ReactNo
             <G key={id}>
               <StrokePath data={path} color={colors.ink} width={LEGEND_STROKE_WIDTH} />
               {texts.map(({ text, ...textProps }, index) => (
-                <Text key={index} {...textProps} fontFamily={PRINT_FONT_FAMILY} fill={colors.ink}>
+                <Text key={index} {...textProps} fill={colors.ink}>
                   {text}
                 </Text>
               ))}

@@ -18,14 +18,11 @@ interface PrintSceneProps {
   colors: PrintColors;
 }
 
-/** The system's own family, which costs no asset look-up for each label. */
-export const PRINT_FONT_FAMILY = 'sans-serif';
-
 const STROKE_NAMES = Object.keys(PRINT_STROKES) as StrokeName[];
 
 /** The children of an `Svg` that draw a scene as it is printed. */
 export function PrintScene({ scene, view, colors }: PrintSceneProps): ReactNode {
-  const font = { fontFamily: PRINT_FONT_FAMILY, fontSize: LABEL_FONT_SIZE };
+  const font = { fontSize: LABEL_FONT_SIZE };
   const spans = scene.labels.map(({ name, x, y }) => (
     <TSpan key={name} x={x} y={y}>
       {toSingleLine(name)}

@@ -51,14 +51,7 @@ const Surroundings = memo(function Surroundings(props: {
       <StrokePath data={buildPolylinePath(shotPoints, frame)} color={colors.water} width={4} />
       <StrokePath data={paths.stations} color={colors.accent} width={6} />
       {labels.map(({ name, x, y }) => (
-        <Text
-          key={name}
-          x={x}
-          y={y}
-          fontFamily="sans-serif"
-          fontSize={LABEL_FONT_SIZE}
-          fill={colors.text}
-        >
+        <Text key={name} x={x} y={y} fontSize={LABEL_FONT_SIZE} fill={colors.text}>
           {name}
         </Text>
       ))}

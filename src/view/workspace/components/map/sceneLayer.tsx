@@ -16,8 +16,8 @@ interface SceneLayerProps {
 /** In screen points. */
 export const LINE_WIDTHS = { wall: 2.2, generic: 1.1 };
 
-// A named font would cost an asset look-up for each label; this family is the system's own.
-const LABEL_FONT = { fontFamily: 'sans-serif', fontSize: LABEL_FONT_SIZE, fontWeight: '600' };
+// The system font: any `fontFamily` would cost asset look-ups for each label.
+const LABEL_FONT = { fontSize: LABEL_FONT_SIZE, fontWeight: '600' };
 
 /** The map's main layer. Any change repaints all of it, so it holds only what is saved. */
 export const SceneLayer = memo(function SceneLayer(props: SceneLayerProps): ReactNode {

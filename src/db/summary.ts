@@ -1,4 +1,4 @@
-import { getCenterlineLayout } from '../drawing/centerline';
+import { getCenterlineBounds } from '../drawing/centerline';
 import { buildThumbnailPath, getThumbnailFrame } from '../drawing/thumbnail';
 import { hasBacksight } from '../survey/backsights';
 import { getLoops } from '../survey/loops';
@@ -23,7 +23,7 @@ export interface SurveySummary {
 export const getSummary = memoizeWeakly((network: Network): SurveySummary => {
   const { stationCount, shotCount, totalLength } = getStatistics(network);
   const { azTol, incTol } = network.options;
-  const frame = getThumbnailFrame(getCenterlineLayout(network, 'plan').bounds);
+  const frame = getThumbnailFrame(getCenterlineBounds(network, 'plan'));
   const dependsOnTolerances = network.legs.some((leg) => leg.shots.some(hasBacksight));
   return {
     stationCount,

@@ -8,7 +8,10 @@ export interface Write {
 
 export type SaveOutcome = 'saved' | 'failed';
 
-/** Runs writes in order. A failed write stays at the head until a later flush succeeds. */
+/**
+ * Runs writes in order. A failed write holds back the later ones of its own survey until a flush
+ * succeeds. Other surveys go ahead, so that deleting one can free the space that a write needs.
+ */
 export interface WriteQueue {
   /** Appends `write` and starts a flush. */
   enqueue(write: Write): void;
@@ -30,14 +33,20 @@ export function createWriteQueue(
     try {
       // A failure can mean that the native handle is lost, so a retry starts on a new connection.
       if (previousOutcome === 'failed') await repository.open();
-      for (const write of pendingWrites) {
-        await write.run(repository);
-        pendingWrites.delete(write);
-      }
-      return 'saved';
     } catch {
       return 'failed';
     }
+    const blockedSurveyIds = new Set<Write['surveyId']>();
+    for (const write of pendingWrites) {
+      if (blockedSurveyIds.has(write.surveyId)) continue;
+      try {
+        await write.run(repository);
+        pendingWrites.delete(write);
+      } catch {
+        blockedSurveyIds.add(write.surveyId);
+      }
+    }
+    return blockedSurveyIds.size > 0 ? 'failed' : 'saved';
   }
 
   function flush(): Promise<SaveOutcome> {

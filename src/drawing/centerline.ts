@@ -6,30 +6,20 @@ import { type Bounds, getPointBounds } from './bounds';
 import { PathBuilder } from './pathBuilder';
 import { type Frame, getFrameBounds, type Viewport } from './viewport';
 
-/** The connected stations of a network, projected in one view. */
-export interface CenterlineLayout {
-  /** By `Station.index`. The entries of disconnected stations are the origin. */
-  positions: readonly Point[];
-  bounds: Bounds;
+const getElevationPositions = memoizeWeakly((network: Network): Point[] =>
+  network.stations.map((station) => projectStation(station, 'elevation')),
+);
+
+/** Returns the positions in `view` by `Station.index`. A disconnected station's is the origin. */
+export function getStationPositions(network: Network, view: MapView): readonly Point[] {
+  // A station's own x and y are its position in plan.
+  return view === 'plan' ? network.stations : getElevationPositions(network);
 }
 
-function createLayoutGetter(view: MapView): (network: Network) => CenterlineLayout {
-  return memoizeWeakly((network) => {
-    const { stations } = network;
-    // A station's own x and y are its position in plan.
-    const positions =
-      view === 'plan' ? stations : stations.map((station) => projectStation(station, view));
-    return { positions, bounds: getPointBounds(positions) };
-  });
-}
+const getPositionBounds = memoizeWeakly(getPointBounds);
 
-const LAYOUT_GETTERS = {
-  plan: createLayoutGetter('plan'),
-  elevation: createLayoutGetter('elevation'),
-};
-
-export function getCenterlineLayout(network: Network, view: MapView): CenterlineLayout {
-  return LAYOUT_GETTERS[view](network);
+export function getCenterlineBounds(network: Network, view: MapView): Readonly<Bounds> {
+  return getPositionBounds(getStationPositions(network, view));
 }
 
 export function findStationsInBounds(
@@ -38,7 +28,7 @@ export function findStationsInBounds(
   bounds: Bounds,
   candidates: readonly Station[] = network.connectedStations,
 ): Station[] {
-  const { positions } = getCenterlineLayout(network, view);
+  const positions = getStationPositions(network, view);
   const { minX, minY, maxX, maxY } = bounds;
   return candidates.filter((station) => {
     const { x, y } = positions[station.index];
@@ -65,7 +55,7 @@ export function buildTreePath(
   frame: Frame,
   minStepPoints: number,
 ): string {
-  const { positions } = getCenterlineLayout(network, view);
+  const positions = getStationPositions(network, view);
   const bounds = getFrameBounds(frame);
   const minStepMetres = minStepPoints / frame.scale;
   const path = new PathBuilder(frame);

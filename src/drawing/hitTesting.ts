@@ -3,7 +3,7 @@ import { findNearestStation, projectStation } from '../survey/projection';
 import type { MapView, Point } from '../survey/types';
 import { getDistance } from '../survey/vectors';
 import { expandBounds, getPointBounds } from './bounds';
-import { getCenterlineLayout } from './centerline';
+import { getStationPositions } from './centerline';
 import { type Curve, getMaxCurveSpeed, sampleCurve } from './curve';
 import { findDrawnLines, getDrawnCurve, getEnclosingCircle } from './drawnLines';
 import { findNearest, getDistanceToSegment, projectOnSegment } from './polyline';
@@ -86,7 +86,7 @@ export function findStationHit(
   if (view === 'plan') return distance <= radius ? nearest : undefined;
 
   // The middle of a short leg is within reach of both its stations, and must still select the leg.
-  const { positions } = getCenterlineLayout(network, view);
+  const positions = getStationPositions(network, view);
   const measureLegDistance = (station: Station): number =>
     getDistanceToSegment(
       point,

@@ -1,4 +1,3 @@
-import { getLoops } from '../survey/loops';
 import { findConnectedStation } from '../survey/network';
 import type { Network, Station } from '../survey/networkTypes';
 import type { MapView, Survey } from '../survey/types';
@@ -9,7 +8,7 @@ import {
   buildStationsPath,
   buildTreePath,
   findStationsInBounds,
-  getCenterlineLayout,
+  getCenterlineBounds,
 } from './centerline';
 import { layOutLabels, type StationLabel } from './labels';
 import { buildGridPath } from './mapScale';
@@ -83,7 +82,7 @@ export function getCanvasFrame(viewport: Viewport, size: Size, pixelRatio: numbe
 
 /** Returns the bounds of the connected stations and of the sketch. */
 export function getContentBounds({ network, view, sketchLines, sketchPoints }: MapContent): Bounds {
-  const bounds = { ...getCenterlineLayout(network, view).bounds };
+  const bounds = { ...getCenterlineBounds(network, view) };
   for (const line of findLinesInBounds(sketchLines, network, view, UNBOUNDED)) {
     includePoint(bounds, line.bounds.minX, line.bounds.minY);
     includePoint(bounds, line.bounds.maxX, line.bounds.maxY);
@@ -148,7 +147,6 @@ export function buildScene(content: MapContent, frame: Frame, currentStationName
   );
   const stations = findStationsInBounds(network, view, bounds, nearStations);
   const isDetailed = frame.scale >= MIN_DETAIL_SCALE && stations.length <= MAX_DETAIL_STATION_COUNT;
-  const closingLegs = getLoops(network).map((loop) => loop.closingLeg);
   return {
     paths: {
       grid: buildGridPath(frame, network.options.lengthUnit),
@@ -160,7 +158,7 @@ export function buildScene(content: MapContent, frame: Frame, currentStationName
         frame,
         LEG_STEP_POINTS[isDetailed ? 'detail' : 'overview'],
       ),
-      closingLegs: buildLegsPath(closingLegs, view, frame),
+      closingLegs: buildLegsPath(network.closingLegs, view, frame),
       stations: isDetailed ? buildStationsPath(stations, view, frame) : '',
     },
     labels: layOutLabels(stations, view, frame, findConnectedStation(network, currentStationName)),

@@ -1,4 +1,3 @@
-import { getLoops } from '../survey/loops';
 import type { Network } from '../survey/networkTypes';
 import type { Bounds } from './bounds';
 import { buildLegsPath, buildTreePath } from './centerline';
@@ -16,9 +15,8 @@ export function getThumbnailFrame(bounds: Bounds): Frame {
 
 /** Builds the plan of the centerline within `frame`, closing legs included. */
 export function buildThumbnailPath(network: Network, frame: Frame): string {
-  const closingLegs = getLoops(network).map((loop) => loop.closingLeg);
   return (
     buildTreePath(network, 'plan', frame, MIN_STEP_POINTS) +
-    buildLegsPath(closingLegs, 'plan', frame)
+    buildLegsPath(network.closingLegs, 'plan', frame)
   );
 }

@@ -126,7 +126,7 @@ function readAnchoredRow(
     );
   }
   const row: AnchoredRow = { id: record.id, order, view: record.view, anchorStation };
-  if (record.lastAnchorPosition) row.lastAnchorPosition = record.lastAnchorPosition;
+  if (record.lastAnchor) row.lastAnchor = record.lastAnchor;
   return row;
 }
 

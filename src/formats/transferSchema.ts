@@ -90,7 +90,11 @@ const anchoredShape = {
   id: rowId,
   view: createChoice(['plan', 'elevation']),
   anchorStation: text.nullish(),
-  lastAnchorPosition: createRecord({ x: number, y: number }).nullish(),
+  lastAnchor: createRecord({
+    x: number,
+    y: number,
+    extendSign: z.literal([1, -1], { error: 'must be 1 or -1' }),
+  }).nullish(),
 };
 
 export const sketchLineSchema = createRecord({

@@ -51,12 +51,12 @@ export function writeTransferFile(survey: Survey, tolerances: BacksightTolerance
     writeShot(shot, resolveReadings(shot, survey.info.angleUnit, tolerances)),
   );
   const sketchLines = survey.sketchLines.map(
-    ({ id, view, type, anchorStation, lastAnchorPosition, points, closed }) =>
-      JSON.stringify({ id, view, type, anchorStation, lastAnchorPosition, points, closed }),
+    ({ id, view, type, anchorStation, lastAnchor, points, closed }) =>
+      JSON.stringify({ id, view, type, anchorStation, lastAnchor, points, closed }),
   );
   const sketchPoints = survey.sketchPoints.map(
-    ({ id, view, kind, anchorStation, lastAnchorPosition, dx, dy }) =>
-      JSON.stringify({ id, view, kind, anchorStation, lastAnchorPosition, dx, dy }),
+    ({ id, view, kind, anchorStation, lastAnchor, dx, dy }) =>
+      JSON.stringify({ id, view, kind, anchorStation, lastAnchor, dx, dy }),
   );
   return `{
 "formatVersion": ${FORMAT_VERSION},

@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import { applyChangeWithAnchoring } from '../survey/anchoring';
 import { applyChange, invertChange, type SurveyChange } from '../survey/change';
 import { advanceDraft, followStationChanges, type ShotDraft } from '../survey/draft';
@@ -84,7 +86,7 @@ export function undo(): AppThunk {
     const survey = applyChange(selectSurvey(state), change);
     const currentDraft = selectDraft(state);
     const draft =
-      step.isShotEntry || currentDraft === step.draftAfter
+      step.isShotEntry || shallowEqual(currentDraft, step.draftAfter)
         ? step.draftBefore
         : adjustDraft(state, change, survey);
     // The returned shot displaces a half-typed one, which Redo brings back.
@@ -102,10 +104,13 @@ export function redo(): AppThunk {
     if (!step) return;
 
     const survey = applyChange(selectSurvey(state), step.change);
-    const draft =
-      selectDraft(state) === step.draftBefore
-        ? step.draftAfter
-        : adjustDraft(state, step.change, survey);
+    const currentDraft = selectDraft(state);
+    const { fromName, toName } = step.draftBefore;
+    // A draft that still has the redone shot's names is that shot, even with readings retyped.
+    const isDraftOfStep = step.isShotEntry
+      ? currentDraft.fromName === fromName && currentDraft.toName === toName
+      : shallowEqual(currentDraft, step.draftBefore);
+    const draft = isDraftOfStep ? step.draftAfter : adjustDraft(state, step.change, survey);
     dispatch(publishChange(survey, step.change, draft, recordRedo(history, step)));
     dispatch(noticeShown({ message: `Redid: ${step.change.label}`, action: 'undo' }));
   };

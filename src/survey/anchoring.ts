@@ -83,10 +83,16 @@ export function updateSketch(
   };
 }
 
-function removeLastAnchorPosition<T extends SketchElement>(element: T): T {
+function removeLastAnchor<T extends SketchElement>(element: T): T {
+  if (!element.lastAnchor) return element;
   const copy = { ...element };
-  delete copy.lastAnchorPosition;
+  delete copy.lastAnchor;
   return copy;
+}
+
+/** Subtracts from 0 rather than negating, because JSON cannot hold -0. */
+function mirrorOffset({ dx, dy }: Offset): Offset {
+  return { dx: 0 - dx, dy };
 }
 
 /** Anchors `element` to the nearest of `stations` without moving it from `oldPosition`. */
@@ -97,7 +103,7 @@ function reanchor<T extends SketchElement>(
 ): T {
   const midpoint = findMidpoint(getAbsolutePoints(element, oldPosition));
   const { anchorStation, position } = findAnchor(stations, element.view, midpoint);
-  return mapOffsets({ ...removeLastAnchorPosition(element), anchorStation }, ({ dx, dy }) => ({
+  return mapOffsets({ ...removeLastAnchor(element), anchorStation }, ({ dx, dy }) => ({
     dx: dx + oldPosition.x - position.x,
     dy: dy + oldPosition.y - position.y,
   }));
@@ -106,8 +112,9 @@ function reanchor<T extends SketchElement>(
 /**
  * Returns the sketch changes that take a sketch from network `before` to network `after`:
  * - an element whose anchor is deleted re-anchors to the nearest station drawn in both networks;
- * - one whose anchor is disconnected records where that anchor was, in case it is deleted later;
- * - one in the elevation is mirrored about its anchor when the passage there changes direction.
+ * - one whose anchor is disconnected records how that anchor was drawn, for when it changes next;
+ * - one in the elevation is mirrored about its anchor when the passage there changes direction;
+ * - one drawn before there was any station takes an anchor from the first shot.
  */
 function followNetwork(
   survey: Survey,
@@ -117,27 +124,35 @@ function followNetwork(
   let remainingStations: Station[] | undefined;
 
   return updateSketch(survey, (element) => {
-    if (element.anchorStation === null) return element;
-    const newStation = after.stationsByName.get(element.anchorStation);
-
-    if (newStation?.isConnected) {
-      if (element.lastAnchorPosition) return removeLastAnchorPosition(element);
-      const isFlipped =
-        element.view === 'elevation' &&
-        findConnectedStation(before, newStation.name)?.extendSign === -newStation.extendSign;
-      return isFlipped ? mapOffsets(element, ({ dx, dy }) => ({ dx: 0 - dx, dy })) : element;
+    if (element.anchorStation === null) {
+      const isFirstShot = before.stations.length === 0 && after.stations.length > 0;
+      return isFirstShot ? reanchor(element, ORIGIN, after.connectedStations) : element;
     }
+    const newStation = after.stationsByName.get(element.anchorStation);
+    if (newStation?.isConnected && element.view === 'plan') return removeLastAnchor(element);
 
     const oldStation = findConnectedStation(before, element.anchorStation);
-    const oldPosition = oldStation && projectStation(oldStation, element.view);
-    if (newStation) return oldPosition ? { ...element, lastAnchorPosition: oldPosition } : element;
+    const lastAnchor = oldStation
+      ? { ...projectStation(oldStation, element.view), extendSign: oldStation.extendSign }
+      : element.lastAnchor;
+    if (newStation?.isConnected) {
+      const isFlipped = lastAnchor?.extendSign === -newStation.extendSign;
+      return removeLastAnchor(isFlipped ? mapOffsets(element, mirrorOffset) : element);
+    }
+    if (newStation) return oldStation ? { ...element, lastAnchor } : element;
 
     remainingStations ??= before.connectedStations.filter((station) =>
       findConnectedStation(after, station.name),
     );
-    const position = oldPosition ?? element.lastAnchorPosition ?? ORIGIN;
-    return reanchor(element, position, remainingStations);
+    return reanchor(element, lastAnchor ?? ORIGIN, remainingStations);
   });
+}
+
+/** True if `change` only adds shots to a network that has no disconnected part to bring back. */
+function isPlainExtension(change: SurveyChange, before: Network): boolean {
+  const { stations, connectedStations } = before;
+  const isConnected = stations.length > 0 && stations.length === connectedStations.length;
+  return isConnected && change.shots?.before.length === 0;
 }
 
 /**
@@ -150,13 +165,12 @@ export function applyChangeWithAnchoring(
   tolerances: BacksightTolerances,
 ): { survey: Survey; change: SurveyChange } {
   const changed = applyChange(survey, change);
-  if (changed.shots === survey.shots) return { survey: changed, change };
+  const before = getNetwork(survey, tolerances);
+  if (changed.shots === survey.shots || isPlainExtension(change, before)) {
+    return { survey: changed, change };
+  }
 
-  const sketchChange = followNetwork(
-    changed,
-    getNetwork(survey, tolerances),
-    getNetwork(changed, tolerances),
-  );
+  const sketchChange = followNetwork(changed, before, getNetwork(changed, tolerances));
   return {
     survey: applyChange(changed, { label: change.label, ...sketchChange }),
     change: {

@@ -27,6 +27,11 @@ export function hasBacksight(readings: Readings): boolean {
   return readings.backAzimuth !== undefined || readings.backInclination !== undefined;
 }
 
+/** True for a vertical shot with the azimuth that a blank is stored as. */
+export function hasOmittedAzimuth(readings: Readings, angleUnit: AngleUnit): boolean {
+  return readings.azimuth === 0 && isVertical(readings.inclination, angleUnit);
+}
+
 /** Returns the signed shortest turn from azimuth `from` to azimuth `to`. */
 export function getAzimuthTurn(from: number, to: number, fullTurn: number): number {
   return normalizeAzimuth(to - from + fullTurn / 2, fullTurn) - fullTurn / 2;
@@ -82,6 +87,10 @@ export function resolveReadings(
   if (failures.length > 0) {
     const warning = failures.map(describeWarning).join('. ');
     return { azimuth, inclination, status: 'warning', warning, comparisons };
+  }
+  // Any tilt would send a shot whose azimuth was never read to the north.
+  if (hasOmittedAzimuth(readings, angleUnit)) {
+    return { azimuth, inclination, status: 'ok', comparisons };
   }
   return {
     azimuth: normalizeAzimuth(azimuth + azimuthDifference / 2, fullTurn),

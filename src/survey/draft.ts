@@ -1,4 +1,5 @@
 import type { SurveyChange } from './change';
+import { findReachedStation } from './network';
 import type { Network } from './networkTypes';
 import { formatTrimmedNumber, parseDecimal } from './numberText';
 import { resolveStationName, suggestStationName } from './stationNames';
@@ -58,7 +59,9 @@ export function getNamesFrom(
 export function createDraft(shots: readonly Shot[], network: Network): ShotDraft {
   const lastShot = shots.at(-1);
   if (!lastShot) return FIRST_DRAFT;
-  return { ...FIRST_DRAFT, ...getNamesFrom(lastShot.toName ?? lastShot.fromName, network) };
+  const stationName =
+    findReachedStation(network, lastShot)?.name ?? lastShot.toName ?? lastShot.fromName;
+  return { ...FIRST_DRAFT, ...getNamesFrom(stationName, network) };
 }
 
 export function createDraftFromShot(shot: ShotValues): ShotDraft {
@@ -89,6 +92,16 @@ export function advanceDraft(draft: ShotDraft, values: ShotValues, network: Netw
   return { ...draft, ...BLANK_READINGS, ...getNamesFrom(stationName, network) };
 }
 
+/** Returns the name that an edit gave to the removed station, or the other end of its deleted shot. */
+function findSubstituteName(removedName: string, { shots }: SurveyChange): string | undefined {
+  const shot = shots?.before.find((row) => [row.fromName, row.toName].includes(removedName));
+  if (!shot) return undefined;
+  const isAtStart = shot.fromName === removedName;
+  const edited = shots?.after.find(({ id }) => id === shot.id);
+  if (edited) return isAtStart ? edited.fromName : (edited.toName ?? edited.fromName);
+  return isAtStart ? (shot.toName ?? undefined) : shot.fromName;
+}
+
 /** Updates the draft's names if `change` renamed one of its stations or removed its known station. */
 export function followStationChanges(
   draft: ShotDraft,
@@ -108,8 +121,12 @@ export function followStationChanges(
   const isInBefore = (name: string): boolean => before.stationsByName.has(name);
 
   if (isInBefore(knownName) && !isInAfter(knownName)) {
-    const next = createDraft(after.shots, after.network);
-    return { ...draft, fromName: next.fromName, toName: next.toName, isSwapped: false };
+    const substitute = findSubstituteName(knownName, change);
+    const names =
+      substitute !== undefined && isInAfter(substitute)
+        ? getNamesFrom(substitute, after.network)
+        : createDraft(after.shots, after.network);
+    return { ...draft, fromName: names.fromName, toName: names.toName, isSwapped: false };
   }
   // A pending name that the change has just used would turn the next shot into a repeat or a tie.
   const wasNamePending = !isInBefore(draft.isSwapped ? draft.fromName : draft.toName);

@@ -1,3 +1,4 @@
+import { hasOmittedAzimuth } from './backsights';
 import { createDraftFromShot, type DraftResult, parseDraft, type ShotDraft } from './draft';
 import { checkRepeat, type DraftCheck } from './draftChecks';
 import { getReadingFields } from './draftInput';
@@ -8,7 +9,6 @@ import { formatPercent } from './numberText';
 import { averageRepeats } from './repeats';
 import { isReversal, replaceShotValues } from './shotEdits';
 import type { AngleUnit, Shot, ShotValues } from './types';
-import { hasOmittedAzimuth } from './shotReview';
 import { addVectors, getMagnitude, scaleVector, subtractVectors } from './vectors';
 
 /** Enough decimals for the text of a reading to parse back to the same number. */

@@ -1,6 +1,7 @@
 import { mapOffsets, updateSketch } from './anchoring';
+import { hasOmittedAzimuth } from './backsights';
 import { type SurveyChange, updateRows } from './change';
-import type { Offset, Survey, SurveyDetails, SurveyInfo, Units } from './types';
+import type { Offset, Shot, Survey, SurveyDetails, SurveyInfo, Units } from './types';
 import { convertLength, convertReadings, RADIANS_PER_DEGREE } from './units';
 import { getFirstError, validateShot } from './validation';
 
@@ -13,7 +14,13 @@ export function areUnitsEqual(first: Units, second: Units): boolean {
 
 /** Returns whether every reading of `survey`, unconverted, is valid in `units`. */
 export function canKeepNumbers(survey: Survey, units: Units): boolean {
-  return survey.shots.every((shot) => getFirstError(validateShot(shot, units)) === undefined);
+  const { angleUnit } = survey.info;
+  // 90 grads is not vertical, so such a shot would need the azimuth that was never read.
+  const needsAzimuth = (shot: Shot): boolean =>
+    units.angleUnit !== angleUnit && hasOmittedAzimuth(shot, angleUnit);
+  return survey.shots.every(
+    (shot) => !needsAzimuth(shot) && getFirstError(validateShot(shot, units)) === undefined,
+  );
 }
 
 /** Rotates clockwise, as an increase of the declination rotates the centerline. */
@@ -53,10 +60,10 @@ export function planEditInfo(
     const radians = element.view === 'plan' ? planRadians : 0;
     if (scale === 1 && radians === 0) return element;
     const moved = mapOffsets(element, (offset) => transformOffset(offset, scale, radians));
-    if (!element.lastAnchorPosition) return moved;
-    const { x, y } = element.lastAnchorPosition;
+    if (!element.lastAnchor) return moved;
+    const { x, y } = element.lastAnchor;
     const { dx, dy } = transformOffset({ dx: x, dy: y }, scale, radians);
-    return { ...moved, lastAnchorPosition: { x: dx, y: dy } };
+    return { ...moved, lastAnchor: { ...element.lastAnchor, x: dx, y: dy } };
   });
   return { ...change, ...sketchChange };
 }

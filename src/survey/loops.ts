@@ -73,7 +73,7 @@ function buildLoop(closingLeg: Leg): Loop {
 
 /** Returns one loop for each connected closing leg, in entry order. */
 export const getLoops = memoizeWeakly((network: Network): readonly Loop[] =>
-  network.legs.filter((leg) => leg.isClosing && leg.from.isConnected).map(buildLoop),
+  network.closingLegs.map(buildLoop),
 );
 
 /** A loop is identified by the first shot of its closing leg, which survives edits of readings. */

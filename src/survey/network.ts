@@ -38,6 +38,7 @@ export function computeNetwork(shots: readonly Shot[], options: ReductionOptions
     stationsByName: new Map(),
     connectedStations: [],
     legs: [],
+    closingLegs: [],
     splaysByStation: [],
   };
   const { stations, stationsByName, splaysByStation } = network;
@@ -73,12 +74,14 @@ export function computeNetwork(shots: readonly Shot[], options: ReductionOptions
     const lengthMetres = shot.length * metresPerUnit;
     const leg: Leg = { from, to, shots: [shot], vector, lengthMetres, isClosing };
     network.legs.push(leg);
+    if (isClosing) network.closingLegs.push(leg);
     from.legs.push(leg);
     to.legs.push(leg);
   }
 
   for (const leg of repeatedLegs) Object.assign(leg, averageRepeats(leg, options));
   if (shots.length > 0) network.connectedStations = walkTree(stations[0]);
+  network.closingLegs = network.closingLegs.filter((leg) => leg.from.isConnected);
   return network;
 }
 

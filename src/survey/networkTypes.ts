@@ -42,6 +42,8 @@ export interface Network {
   connectedStations: Station[];
   /** All legs, disconnected ones included, in entry order. */
   legs: Leg[];
+  /** The connected legs outside the spanning tree, in entry order. Each defines one loop. */
+  closingLegs: Leg[];
   /** Splay shots by `Station.index`; undefined for a station that has none. */
   splaysByStation: (Shot[] | undefined)[];
 }

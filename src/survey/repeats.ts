@@ -12,6 +12,11 @@ import {
 } from './vectors';
 
 const MIN_REPEAT_TOLERANCE_METRES = 0.1;
+const MAX_PAIRWISE_COUNT = 20;
+
+function measureGap(first: Vector, second: Vector): number {
+  return getMagnitude(subtractVectors(first, second));
+}
 
 /** Returns the vector of `shot` in the direction of `leg`, whichever way the shot was read. */
 export function computeVectorAlongLeg(
@@ -43,13 +48,15 @@ export function measureRepeatDisagreement(
 ): number | null {
   if (shots.length < 2) return null;
   const vectors = shots.map((shot) => computeVectorAlongLeg(shot, leg, options));
-  let spreadMetres = 0;
-  for (let first = 0; first < vectors.length; first++) {
-    for (let second = first + 1; second < vectors.length; second++) {
-      const distance = getMagnitude(subtractVectors(vectors[first], vectors[second]));
-      spreadMetres = Math.max(spreadMetres, distance);
-    }
-  }
+  const findFurthest = (origin: Vector): Vector =>
+    vectors.reduce((furthest, vector) =>
+      measureGap(vector, origin) > measureGap(furthest, origin) ? vector : furthest,
+    );
+  // Comparing every pair is quadratic, so many repeats are measured from their outlier alone.
+  const origins = vectors.length <= MAX_PAIRWISE_COUNT ? vectors : [findFurthest(leg.vector)];
+  const spreadMetres = Math.max(
+    ...origins.map((origin) => measureGap(findFurthest(origin), origin)),
+  );
   const chordMetres = 2 * leg.lengthMetres * Math.sin((options.azTol * RADIANS_PER_DEGREE) / 2);
   const toleranceMetres = Math.max(MIN_REPEAT_TOLERANCE_METRES, chordMetres);
   return exceedsLimit(spreadMetres, toleranceMetres) ? spreadMetres : null;

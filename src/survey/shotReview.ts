@@ -3,16 +3,10 @@ import { memoizeWeakly } from './memoize';
 import type { Network, Station } from './networkTypes';
 import { formatLength } from './numberText';
 import { measureRepeatDisagreement } from './repeats';
-import type { AngleUnit, Readings, Shot } from './types';
-import { isVertical } from './units';
+import type { Shot } from './types';
 import type { ReductionOptions } from './vectors';
 
 export type ShotFilter = 'all' | 'legs' | 'warnings';
-
-/** True for a vertical shot with the azimuth that a blank is stored as. */
-export function hasOmittedAzimuth(readings: Readings, angleUnit: AngleUnit): boolean {
-  return readings.azimuth === 0 && isVertical(readings.inclination, angleUnit);
-}
 
 function describeBacksightWarning(shot: Shot, options: ReductionOptions): string | null {
   if (!hasBacksight(shot)) return null;

@@ -79,8 +79,8 @@ export interface Offset {
 export interface AnchoredRow extends Row {
   view: MapView;
   anchorStation: string | null;
-  /** Where the anchor was last drawn. Present only while the anchor is disconnected. */
-  lastAnchorPosition?: Point;
+  /** How the anchor was last drawn; see `Station`. Present only while it is disconnected. */
+  lastAnchor?: Point & { extendSign: 1 | -1 };
 }
 
 export interface SketchLine extends AnchoredRow {

@@ -2,9 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../assets/theme';
-import { resolveReadings } from '../../survey/backsights';
+import { hasOmittedAzimuth, resolveReadings } from '../../survey/backsights';
 import { formatNumber, formatSignedNumber } from '../../survey/numberText';
-import { hasOmittedAzimuth } from '../../survey/shotReview';
 import type { Shot, Units } from '../../survey/types';
 import { ANGLE_SYMBOL, FULL_TURN } from '../../survey/units';
 import type { ReductionOptions } from '../../survey/vectors';

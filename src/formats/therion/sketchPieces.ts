@@ -5,7 +5,7 @@ import {
   getPointBounds,
   includePoint,
 } from '../../drawing/bounds';
-import { getCenterlineLayout } from '../../drawing/centerline';
+import { getCenterlineBounds } from '../../drawing/centerline';
 import { buildCurve, type CurveSegment } from '../../drawing/curve';
 import { getAbsolutePoints, getAnchorPosition, type SketchElement } from '../../survey/anchoring';
 import { findConnectedStation } from '../../survey/network';
@@ -135,7 +135,7 @@ export function getSketchPieces(element: SketchElement, network: Network): Sketc
   }
 
   // This check spares a line of many kilometres from being cut up, only to be refused.
-  const caveBounds = { ...getCenterlineLayout(network, element.view).bounds };
+  const caveBounds = { ...getCenterlineBounds(network, element.view) };
   includePoint(caveBounds, ORIGIN.x, ORIGIN.y);
   const area = expandBounds(caveBounds, MAX_STATION_REACH_METRES);
   const isNearCave = nodes.every(({ x, y }) => containsPoint(area, x, y));

@@ -1,7 +1,9 @@
 import { seedRepository } from '../../../dev/seedRepository';
 import { NewerDatabaseError } from '../../../src/db/repository';
+import { surveyDeleted } from '../../../src/redux/actions';
 import { addShot } from '../../../src/redux/editThunks';
 import { flushWrites } from '../../../src/redux/storageThunks';
+import { importSurvey } from '../../../src/redux/surveyThunks';
 import { buildSketchLine, buildSurvey, type ShotRow, SQUARE_LOOP } from '../../support/builders';
 import { openStore } from '../../support/openStore';
 import { createSqlRepository } from '../../support/sqlRepository';
@@ -63,4 +65,24 @@ test.each([1, 5000])('writes two rows to add a shot to a survey of %d', async (s
   await store.dispatch(flushWrites());
 
   expect(countWrittenRows() - countBefore).toBe(2);
+});
+
+test('saves a pending shot once another survey is deleted from a full disk', async () => {
+  const { database, repository } = await createSqlRepository();
+  const store = await openStore(buildSurvey(), repository);
+  store.dispatch(importSurvey(buildSurvey(Array(500).fill(SQUARE_LOOP[0]), { id: 'large' })));
+  await store.dispatch(flushWrites());
+  // SQLite raises a limit below the current size to that size.
+  database.exec('PRAGMA max_page_count = 1');
+  for (let count = 0; count < 60; count++) {
+    store.dispatch(
+      addShot({ fromName: 'A0', toName: null, length: 1, azimuth: 0, inclination: 0 }),
+    );
+  }
+  expect(await store.dispatch(flushWrites())).toBe('failed');
+
+  store.dispatch(surveyDeleted('large'));
+
+  expect(await store.dispatch(flushWrites())).toBe('saved');
+  expect((await repository.loadSurvey('survey-1'))?.survey.shots).toHaveLength(60);
 });

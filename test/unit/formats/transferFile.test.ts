@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildScene, getContentBounds } from '../../../src/drawing/scene';
 import { createUniformPadding, fitViewport } from '../../../src/drawing/viewport';

@@ -59,14 +59,41 @@ test('brings back the half-typed shot that an undo displaced', () => {
   expect(getDraft()).toMatchObject({ fromName: 'A4', toName: 'A5', length: '7.2' });
 });
 
-test('does not offer a redone station as a new name', () => {
+test('moves on after a redo, even if a reading of the undone shot was retyped', () => {
   enterShot();
   store.dispatch(undo());
   store.dispatch(editDraft({ length: '6' }));
 
   store.dispatch(redo());
 
-  expect(getDraft()).toMatchObject({ fromName: 'A3', toName: 'A5', length: '6' });
+  expect(getDraft()).toMatchObject({ fromName: 'A4', toName: 'A5', length: '' });
+});
+
+test('does not offer a redone station as a new name', () => {
+  enterShot();
+  store.dispatch(undo());
+  store.dispatch(editDraft({ fromName: 'A1', length: '6' }));
+
+  store.dispatch(redo());
+
+  expect(getDraft()).toMatchObject({ fromName: 'A1', toName: 'A5', length: '6' });
+});
+
+test('returns to the start of a branch when its only shot is deleted', () => {
+  store.dispatch(editDraft({ fromName: 'A1' }));
+  enterShot();
+
+  store.dispatch(commitChange(planDeleteShot(getShots()[3])));
+
+  expect(getDraft()).toMatchObject({ fromName: 'A1', toName: 'A4' });
+});
+
+test('follows its station when an edit of an earlier shot names it differently', () => {
+  store.dispatch(editDraft({ fromName: 'A0' }));
+
+  store.dispatch(commitChange(planEditShot(FIRST_SHOT, { ...FIRST_SHOT, fromName: 'E0' })));
+
+  expect(getDraft()).toMatchObject({ fromName: 'E0', toName: 'E1' });
 });
 
 test('leaves the draft alone through an edit and its undo', () => {

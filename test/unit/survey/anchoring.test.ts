@@ -8,8 +8,8 @@ import { applyChange, invertChange, type SurveyChange } from '../../../src/surve
 import { getNetwork } from '../../../src/survey/network';
 import { DEFAULT_SETTINGS } from '../../../src/survey/settings';
 import { planAddShot, planDeleteShot, planEditShot } from '../../../src/survey/shotEdits';
-import type { SketchLine, Survey } from '../../../src/survey/types';
-import { buildSketchLine, buildSurvey, STRAIGHT_PASSAGE } from '../../support/builders';
+import type { Shot, SketchLine, Survey } from '../../../src/survey/types';
+import { buildShots, buildSketchLine, buildSurvey, STRAIGHT_PASSAGE } from '../../support/builders';
 
 /** The line starts 1 m west and 2 m north of its anchor. */
 function buildSketchedSurvey(fields: Partial<SketchLine>, rows = STRAIGHT_PASSAGE): Survey {
@@ -22,6 +22,10 @@ function commit(survey: Survey, change: SurveyChange) {
 
 function deleteShot(survey: Survey, index: number) {
   return commit(survey, planDeleteShot(survey.shots[index]));
+}
+
+function addShot(survey: Survey, shot: Shot) {
+  return commit(survey, planAddShot(survey, shot, shot));
 }
 
 function getLineStart(survey: Survey) {
@@ -67,10 +71,8 @@ test('hides a line whose anchor is disconnected', () => {
 
 test('restores a hidden line when its anchor reconnects', () => {
   const original = buildSketchedSurvey({ anchorStation: 'A3' });
-  const disconnected = deleteShot(original, 1);
-  const identity = { id: 'new', createdAt: original.info.createdAt };
 
-  const survey = commit(disconnected, planAddShot(disconnected, original.shots[1], identity));
+  const survey = addShot(deleteShot(original, 1), original.shots[1]);
 
   expect(survey.sketchLines).toEqual(original.sketchLines);
 });
@@ -102,4 +104,25 @@ test('finds the midpoint by length, not by node count', () => {
   const points = [0, 1, 2, 20].map((x) => ({ x, y: 0 }));
 
   expect(findMidpoint(points)).toEqual({ x: 10, y: 0 });
+});
+
+test('mirrors a hidden elevation line that reconnects in the other direction', () => {
+  const rows = [...STRAIGHT_PASSAGE];
+  rows[1] = ['A1', 'A2', 10, 90, 0, { extend: 'left' }];
+  const disconnected = deleteShot(
+    buildSketchedSurvey({ view: 'elevation', anchorStation: 'A3' }, rows),
+    1,
+  );
+
+  expectLineStart(addShot(disconnected, buildShots(STRAIGHT_PASSAGE)[1]), 31, 2);
+});
+
+test('anchors a line that was drawn before the first shot', () => {
+  const points = [9, 12].map((dx) => ({ dx, dy: 2 }));
+  const empty = buildSketchedSurvey({ anchorStation: null, points }, []);
+
+  const survey = addShot(empty, buildShots(STRAIGHT_PASSAGE)[0]);
+
+  expect(survey.sketchLines[0].anchorStation).toBe('A1');
+  expectLineStart(survey, 9, 2);
 });

@@ -61,3 +61,7 @@ test('follows the tolerances it is given', () => {
 
   expect(resolveReadings(readings, 'deg', { azTol: 5, incTol: 2 }).status).toBe('ok');
 });
+
+test('does not tilt a vertical shot whose azimuth was not read', () => {
+  expect(resolve({ azimuth: 0, inclination: -90, backInclination: 88 }).inclination).toBe(-90);
+});

@@ -97,3 +97,12 @@ test('turns a shot into a draft that parses to the same values', () => {
 
   expect(parse(createDraftFromShot(values))).toEqual({ isValid: true, values });
 });
+
+test('continues an imported survey from the new end of a last shot read in reverse', () => {
+  const rows: ShotRow[] = [
+    ['A0', 'A1', 5, 0, 0],
+    ['A2', 'A1', 5, 180, 0],
+  ];
+
+  expect(createDraft(buildShots(rows), buildNetwork(rows))).toMatchObject({ fromName: 'A2' });
+});

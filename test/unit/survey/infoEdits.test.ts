@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applyChange } from '../../../src/survey/change';
 import { canKeepNumbers, planEditInfo, type UnitChangeMode } from '../../../src/survey/infoEdits';
@@ -90,4 +90,10 @@ test('leaves the elevation sketch alone on a change of declination', () => {
   const survey = buildSketchedSurvey('elevation');
 
   expect(editInfo(survey, { declination: 90 }).sketchPoints).toBe(survey.sketchPoints);
+});
+
+test('cannot keep numbers that would tilt a vertical shot with no azimuth', () => {
+  const survey = buildSurvey([['A0', 'A1', 50, 0, -90]]);
+
+  expect(canKeepNumbers(survey, { lengthUnit: 'm', angleUnit: 'grad' })).toBe(false);
 });

@@ -124,3 +124,10 @@ test('finds the new end of a shot read towards the known station', () => {
 
   expect(station?.name).toBe('A2');
 });
+
+test('finds the one bad shot among many repeats', () => {
+  const rows = Array.from({ length: 100 }, (): ShotRow => ['A0', 'A1', 10, 90, 0]);
+  const network = buildNetwork([...rows, ['A0', 'A1', 12, 90, 0]]);
+
+  expect(measureRepeatDisagreement(network.legs[0], network.options)).toBeCloseTo(2);
+});

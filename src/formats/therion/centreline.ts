@@ -1,10 +1,10 @@
 import { getFarStation, getLegExtend } from '../../survey/elevation';
-import type { Leg, Network } from '../../survey/networkTypes';
+import type { Leg, Network, Station } from '../../survey/networkTypes';
 import type { Survey, SurveyInfo } from '../../survey/types';
 import { formatRounded, toSingleLine, truncateText } from '../text';
 import { writeShotLines } from './shotLines';
-import { getTherionNames } from './stationNames';
-import { quoteString, writeBlock, writeComment } from './syntax';
+import { getProxyName, getTherionNames } from './stationNames';
+import { escapeCommandWord, quoteString, writeBlock, writeComment } from './syntax';
 
 /** The station that is fixed in a survey with no shots. */
 const EMPTY_SURVEY_ORIGIN = 'A0';
@@ -56,7 +56,23 @@ function writeExtend(leg: Leg, names: readonly string[]): string[] {
   return [`extend ${extendSign === 1 ? 'right' : 'left'} ${names[index]}`];
 }
 
-export function writeCentreline({ info, shots }: Survey, network: Network): string[] {
+function writeProxyLegs(stations: readonly Station[], network: Network): string[] {
+  if (stations.length === 0) return [];
+  const { names } = getTherionNames(network);
+  const legLines = stations.map(
+    (station) =>
+      `${escapeCommandWord(names[station.index])} ${getProxyName(station, network)} 0 0 0`,
+  );
+  return [
+    '# Not surveyed: these stations position scraps that cannot hold the legs of the real ones.',
+  ].concat(writeBlock('group', '', ['flags duplicate'].concat(legLines)));
+}
+
+export function writeCentreline(
+  { info, shots }: Survey,
+  network: Network,
+  proxiedStations: readonly Station[],
+): string[] {
   const { names, changes } = getTherionNames(network);
   const originName = getOriginName(network);
   const sections = [
@@ -64,6 +80,7 @@ export function writeCentreline({ info, shots }: Survey, network: Network): stri
     changes.flatMap(({ oldName, newName }) => writeComment(`renamed: "${oldName}" to ${newName}`)),
     [`fix ${originName} 0 0 0`, 'data normal from to length compass clino'],
     writeShotLines(shots, network),
+    writeProxyLegs(proxiedStations, network),
     [`extend start ${originName}`],
     network.legs.flatMap((leg) => writeExtend(leg, names)),
   ];

@@ -1,15 +1,30 @@
+import { getPointBounds } from '../../drawing/bounds';
 import { buildCurve, type CurveSegment, getCircleNodes } from '../../drawing/curve';
-import { getLoops } from '../../survey/loops';
-import { memoizeWeakly } from '../../survey/memoize';
 import type { Network, Station } from '../../survey/networkTypes';
 import { projectStation } from '../../survey/projection';
 import type { MapView, Point } from '../../survey/types';
 import { getDistance } from '../../survey/vectors';
-import { formatRounded } from '../text';
 import { getOriginName } from './centreline';
-import type { SketchPiece } from './sketchPieces';
-import { getTherionNames } from './stationNames';
-import { writeBlock } from './syntax';
+import { canDrawLegs, getMaxMisclosure } from './scrapLimits';
+import { includeCurve, type SketchPiece } from './sketchPieces';
+import { getProxyName, getTherionNames } from './stationNames';
+import { formatPoint, writeBlock } from './syntax';
+
+/** A station that positions a scrap. Therion draws all of its legs as part of that scrap. */
+export interface ScrapStation {
+  station: Station;
+  /** True if the legs would not fit, so the scrap names a coincident station that has none. */
+  usesProxy: boolean;
+}
+
+export interface Scrap {
+  id: string;
+  view: MapView;
+  /** Empty only in a survey with no stations, whose origin positions the scrap. */
+  stations: ScrapStation[];
+  /** The commands that follow the station points. */
+  body: string[];
+}
 
 const PROJECTIONS: Record<MapView, string> = { plan: 'plan', elevation: 'extended' };
 
@@ -19,21 +34,6 @@ const POINT_TYPES = { boulder: 'blocks', water: 'water', entrance: 'entrance' };
 const PITCH_RADIUS_METRES = 0.9;
 const MIN_STATION_SPREAD_METRES = 2;
 const MIN_SPREAD_PER_MISCLOSURE = 4;
-
-/**
- * Therion turns and scales a scrap to fit its adjusted stations. That goes wrong if they nearly
- * coincide, or if closing a loop moves them by much of their spread; one station is then safer.
- */
-const getMinStationSpread = memoizeWeakly((network: Network): number =>
-  getLoops(network).reduce(
-    (metres, { misTotal }) => Math.max(metres, MIN_SPREAD_PER_MISCLOSURE * misTotal),
-    MIN_STATION_SPREAD_METRES,
-  ),
-);
-
-function formatPoint({ x, y }: Point): string {
-  return `${formatRounded(x, 3)} ${formatRounded(y, 3)}`;
-}
 
 function writeLine(options: string, start: Point, segments: readonly CurveSegment[]): string[] {
   const rows = segments.map(
@@ -58,39 +58,48 @@ function writePiece({ element, start, segments, isWhole }: SketchPiece): string[
   return [`point ${formatPoint(start)} ${POINT_TYPES[element.kind]} -clip off`];
 }
 
-function writeStationPoint(station: Station, view: MapView, names: readonly string[]): string {
-  const point = `point ${formatPoint(projectStation(station, view))} station -name ${names[station.index]}`;
-  // The end of a closing leg has a second position in the elevation. A tree leg selects ours.
-  const treeLeg = station.legs.find((leg) => !leg.isClosing);
-  if (view === 'plan' || !treeLeg || !station.legs.some((leg) => leg.isClosing)) return point;
-  const neighbor = treeLeg.from === station ? treeLeg.to : treeLeg.from;
-  return `${point} -from ${names[neighbor.index]}`;
-}
-
-function writeStationPoints(
+/**
+ * Therion turns and scales a scrap to fit its adjusted stations. That goes wrong if they nearly
+ * coincide, or if closing a loop moves them by much of their spread; one station is then safer.
+ */
+function selectStations(
   pieces: readonly SketchPiece[],
   view: MapView,
   network: Network,
-): string[] {
+): Station[] {
   const stations = Array.from(new Set(pieces.flatMap(({ station }) => station ?? [])));
-  if (stations.length === 0) return [`point 0 0 station -name ${getOriginName(network)}`];
+  if (stations.length === 0) return [];
+  const minSpread = Math.max(
+    MIN_STATION_SPREAD_METRES,
+    MIN_SPREAD_PER_MISCLOSURE * getMaxMisclosure(network),
+  );
   const firstPosition = projectStation(stations[0], view);
   const isSpread = stations.some(
-    (station) =>
-      getDistance(projectStation(station, view), firstPosition) >= getMinStationSpread(network),
+    (station) => getDistance(projectStation(station, view), firstPosition) >= minSpread,
   );
-  const { names } = getTherionNames(network);
-  return (isSpread ? stations : [stations[0]]).map((station) =>
-    writeStationPoint(station, view, names),
-  );
+  return isSpread ? stations : [stations[0]];
 }
 
-/** Returns the lines of one scrap, in metres, for each `scrapKey` among the pieces of `view`. */
-export function writeScraps(
+function getScrapStations(
   pieces: readonly SketchPiece[],
   view: MapView,
   network: Network,
-): string[][] {
+): ScrapStation[] {
+  const stations = selectStations(pieces, view, network);
+  const bounds = getPointBounds(stations.map((station) => projectStation(station, view)));
+  for (const { start, segments } of pieces) includeCurve(bounds, start, segments);
+  return stations.map((station) => ({
+    station,
+    usesProxy: !canDrawLegs(station, bounds, view, network),
+  }));
+}
+
+/** Returns one scrap for each `scrapKey` among the pieces of `view`. */
+export function buildSketchScraps(
+  pieces: readonly SketchPiece[],
+  view: MapView,
+  network: Network,
+): Scrap[] {
   const piecesByKey = new Map<string, SketchPiece[]>();
   for (const piece of pieces) {
     if (piece.element.view !== view) continue;
@@ -102,9 +111,36 @@ export function writeScraps(
   if (view === 'elevation' && network.stations.length === 0 && piecesByKey.size === 0) {
     piecesByKey.set('origin', []);
   }
-  return Array.from(piecesByKey.values(), (group, index) => {
-    const body = writeStationPoints(group, view, network).concat(group.flatMap(writePiece));
-    const options = `${view}-${index + 1} -projection ${PROJECTIONS[view]} -scale [1 1 m]`;
-    return writeBlock('scrap', options, body);
-  });
+  return Array.from(piecesByKey.values(), (group, index) => ({
+    id: `${view}-${index + 1}`,
+    view,
+    stations: getScrapStations(group, view, network),
+    body: group.flatMap(writePiece),
+  }));
+}
+
+function writeStationPoint(
+  { station, usesProxy }: ScrapStation,
+  view: MapView,
+  network: Network,
+): string {
+  const { names } = getTherionNames(network);
+  const name = usesProxy ? getProxyName(station, network) : names[station.index];
+  const point = `point ${formatPoint(projectStation(station, view))} station -name ${name}`;
+  if (view === 'plan' || usesProxy) return point;
+  // The end of a closing leg has a second position in the elevation. A tree leg selects ours.
+  const treeLeg = station.legs.find((leg) => !leg.isClosing);
+  if (!treeLeg || !station.legs.some((leg) => leg.isClosing)) return point;
+  const neighbor = treeLeg.from === station ? treeLeg.to : treeLeg.from;
+  return `${point} -from ${names[neighbor.index]}`;
+}
+
+/** Returns the lines of `scrap`, with coordinates in metres. */
+export function writeScrap({ id, view, stations, body }: Scrap, network: Network): string[] {
+  const stationPoints =
+    stations.length === 0
+      ? [`point 0 0 station -name ${getOriginName(network)}`]
+      : stations.map((station) => writeStationPoint(station, view, network));
+  const options = `${id} -projection ${PROJECTIONS[view]} -scale [1 1 m]`;
+  return writeBlock('scrap', options, stationPoints.concat(body));
 }

@@ -28,7 +28,7 @@ export interface SketchPiece {
 
 // MetaPost cannot draw a scrap wider than 578 m at Therion's default scale. A scrap holds the
 // stations of one grid cell, so these limits keep it within 500 m.
-const CELL_METRES = 100;
+export const CELL_METRES = 100;
 const MAX_ANCHOR_REACH_METRES = 200;
 const MAX_PIECE_METRES = 60;
 const MAX_STATION_REACH_METRES = 350;
@@ -36,7 +36,7 @@ const MAX_STATION_REACH_METRES = 350;
 const ORIGIN: Point = { x: 0, y: 0 };
 
 /** One cell is centred on the origin, so that a small cave is one scrap. */
-function getCellKey({ x, y }: Point): string {
+export function getCellKey({ x, y }: Point): string {
   return `${Math.round(x / CELL_METRES)},${Math.round(y / CELL_METRES)}`;
 }
 
@@ -49,13 +49,23 @@ function measureReach(bounds: Bounds, { x, y }: Point): number {
   return Math.max(x - bounds.minX, bounds.maxX - x, y - bounds.minY, bounds.maxY - y);
 }
 
-function getCurveBounds(start: Point, segments: readonly CurveSegment[]): Bounds {
-  const bounds = getPointBounds([start]);
+/** Grows `bounds` to contain the nodes and control points of a curve. */
+export function includeCurve(
+  bounds: Bounds,
+  start: Point,
+  segments: readonly CurveSegment[],
+): void {
+  includePoint(bounds, start.x, start.y);
   for (const { control1, control2, end } of segments) {
     includePoint(bounds, control1.x, control1.y);
     includePoint(bounds, control2.x, control2.y);
     includePoint(bounds, end.x, end.y);
   }
+}
+
+function getCurveBounds(start: Point, segments: readonly CurveSegment[]): Bounds {
+  const bounds = getPointBounds([start]);
+  includeCurve(bounds, start, segments);
   return bounds;
 }
 

@@ -1,5 +1,5 @@
 import { memoizeWeakly } from '../../survey/memoize';
-import type { Network } from '../../survey/networkTypes';
+import type { Network, Station } from '../../survey/networkTypes';
 import { removeDiacritics } from '../text';
 
 export interface TherionNames {
@@ -39,3 +39,12 @@ export const getTherionNames = memoizeWeakly((network: Network): TherionNames =>
   });
   return { names, changes };
 });
+
+const getUsedNames = memoizeWeakly((network: Network) => new Set(getTherionNames(network).names));
+
+/** Returns an unused name for the coincident station that replaces `station` in a scrap. */
+export function getProxyName(station: Station, network: Network): string {
+  let name = `${getTherionNames(network).names[station.index]}_proxy`;
+  while (getUsedNames(network).has(name)) name += '_';
+  return name;
+}

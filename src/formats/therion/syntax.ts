@@ -1,4 +1,5 @@
-import { toSingleLine, truncateText } from '../text';
+import type { Point } from '../../survey/types';
+import { formatRounded, toSingleLine, truncateText } from '../text';
 
 // Therion refuses a line of more than 65,535 bytes, and TeX a far shorter title.
 const MAX_STRING_LENGTH = 200;
@@ -12,6 +13,10 @@ export function quoteString(text: string): string {
     // Therion would read <br>, <it> and the like as formatting.
     .replace(/<(?=\S)/g, '< ');
   return `"${safeText}"`;
+}
+
+export function formatPoint({ x, y }: Point): string {
+  return `${formatRounded(x, 3)} ${formatRounded(y, 3)}`;
 }
 
 /** Returns `text` as wrapped comment lines. */

@@ -1,10 +1,11 @@
 import { getNetwork } from '../../survey/network';
-import type { Network } from '../../survey/networkTypes';
+import type { Network, Station } from '../../survey/networkTypes';
 import type { BacksightTolerances, MapView, Survey, SurveyInfo } from '../../survey/types';
 import { createSlug } from '../fileNames';
 import { removeDiacritics } from '../text';
 import { writeCentreline } from './centreline';
-import { writeScraps } from './scraps';
+import { buildCentrelineScraps } from './centrelineScraps';
+import { buildSketchScraps, type Scrap, writeScrap } from './scraps';
 import { getSketchPieces, type SketchPiece } from './sketchPieces';
 import { getTherionNames, type TherionNames } from './stationNames';
 import { quoteString, writeBlock, writeComment } from './syntax';
@@ -49,16 +50,26 @@ function writeNotes({ caveName, notes }: SurveyInfo): string[] {
   return paragraphs.flatMap(writeComment);
 }
 
+function buildScraps(pieces: readonly SketchPiece[], view: MapView, network: Network): Scrap[] {
+  const sketchScraps = buildSketchScraps(pieces, view, network);
+  return sketchScraps.concat(buildCentrelineScraps(sketchScraps, view, network));
+}
+
+function listProxiedStations(scraps: readonly Scrap[]): Station[] {
+  const proxied = scraps.flatMap(({ stations }) => stations.filter(({ usesProxy }) => usesProxy));
+  return Array.from(new Set(proxied.map(({ station }) => station)));
+}
+
 /** Writes the centreline and both sketches as one file that Therion compiles to a map. */
 export function writeTherion(survey: Survey, tolerances: BacksightTolerances): string {
   const { info } = survey;
   const network = getNetwork(survey, tolerances);
   const pieces = getPiecesByElement(survey, network).flat();
-  const scraps = VIEWS.flatMap((view) => writeScraps(pieces, view, network));
+  const scraps = VIEWS.flatMap((view) => buildScraps(pieces, view, network));
   const body = [
     writeNotes(info),
-    writeCentreline(survey, network),
-    ...scraps.map((scrap) => [''].concat(scrap)),
+    writeCentreline(survey, network, listProxiedStations(scraps)),
+    ...scraps.map((scrap) => [''].concat(writeScrap(scrap, network))),
   ];
   const options = `${getSurveyId(info)} -title ${quoteString(info.name)}`;
   return `encoding utf-8\n${writeBlock('survey', options, body.flat()).join('\n')}\n`;

@@ -24,6 +24,11 @@ function countLines(lines: string[], prefix: string) {
   return lines.filter((line) => line.startsWith(prefix)).length;
 }
 
+function getScrapBody(lines: string[], scrapId: string) {
+  const startIndex = lines.findIndex((line) => line.startsWith(`scrap ${scrapId} `));
+  return lines.slice(startIndex + 1, lines.indexOf('endscrap', startIndex));
+}
+
 describe('survey information', () => {
   test('writes the date, declination and units before the data', () => {
     const survey = buildSurvey(STRAIGHT_PASSAGE, {
@@ -191,9 +196,10 @@ describe('sketch', () => {
   });
 
   test('writes no scrap for a view without a sketch', () => {
-    const scraps = writeSketch([{ view: 'elevation' }]).filter((line) => line.startsWith('scrap'));
+    const lines = writeSketch([{ view: 'elevation' }]);
 
-    expect(scraps).toEqual(['scrap elevation-1 -projection extended -scale [1 1 m]']);
+    expect(lines).toContain('scrap elevation-1 -projection extended -scale [1 1 m]');
+    expect(countLines(lines, 'scrap plan')).toBe(0);
   });
 
   test('ends a closed line at its first point', () => {
@@ -229,13 +235,67 @@ describe('sketch', () => {
   test('puts distant anchors in separate scraps', () => {
     const rows: ShotRow[] = [['A0', 'A1', 300, 90, 0]];
 
-    expect(countLines(writeSketch([{ anchorStation: 'A0' }, {}], rows), 'scrap')).toBe(2);
+    expect(writeSketch([{ anchorStation: 'A0' }, {}], rows)).toContain(
+      'scrap plan-2 -projection plan -scale [1 1 m]',
+    );
   });
 
   test('gives a scrap one station if its anchors coincide', () => {
     const rows: ShotRow[] = [['A0', 'A1', 20, 0, -90]];
 
-    expect(countLines(writeSketch([{ anchorStation: 'A0' }, {}], rows), 'point')).toBe(1);
+    const lines = writeSketch([{ anchorStation: 'A0' }, {}], rows);
+
+    expect(countLines(getScrapBody(lines, 'plan-1'), 'point')).toBe(1);
+  });
+
+  test('names the stations without a sketch in a centreline scrap', () => {
+    const rows: ShotRow[] = [
+      ['A0', 'A1', 10, 90, 0],
+      ['A1', 'A2', 10, 90, 0],
+      ['B1', 'B2', 4, 0, 0],
+    ];
+
+    expect(getScrapBody(writeSketch([{}], rows), 'plan-centreline-1')).toEqual([
+      'point 0 0 station -name A0',
+      'point 20 0 station -name A2',
+    ]);
+  });
+});
+
+describe('a leg that does not fit in a scrap', () => {
+  const PITCH: ShotRow[] = [['A0', 'A1', 300, 0, -90]];
+
+  test('keeps its one data line', () => {
+    expect(writeSketch([{ view: 'elevation' }], PITCH)).toContain('A0 A1 300 0 -90');
+  });
+
+  test('positions the scrap by a proxy station on a zero-length duplicate leg', () => {
+    const lines = writeSketch([{ view: 'elevation' }], PITCH);
+
+    expect(getScrapBody(lines, 'elevation-1')).toContain('point 0 -300 station -name A1_proxy');
+    expect(lines[lines.indexOf('A1 A1_proxy 0 0 0') - 1]).toBe('flags duplicate');
+  });
+
+  test('is a survey line in a scrap of its own', () => {
+    const lines = writeSketch([{ view: 'elevation' }], PITCH);
+
+    expect(getScrapBody(lines, 'elevation-centreline-1')).toEqual([
+      'point 0 0 station -name A0_proxy',
+      'line survey -clip off',
+      '0 0',
+      '0 -300',
+      'endline',
+    ]);
+  });
+
+  test('needs no proxy station in a view where it is short', () => {
+    expect(writeSketch([{ view: 'plan' }], PITCH).join()).not.toContain('proxy');
+  });
+
+  test('gives the proxy station a name that no station has', () => {
+    const rows: ShotRow[] = [...PITCH, ['A1', 'A1_proxy', 5, 0, 0]];
+
+    expect(writeSketch([{ view: 'elevation' }], rows)).toContain('A1 A1_proxy_ 0 0 0');
   });
 });
 

@@ -57,6 +57,7 @@ const SPLAY_REACH_METRES = 10;
 
 // Levels of detail. Together they hold a scene to about 10,000 vertices at any zoom.
 const MIN_DETAIL_SCALE = 1.5;
+const MIN_DETAIL_LEG_POINTS = 12;
 const MAX_DETAIL_STATION_COUNT = 800;
 const MAX_SPLAY_COUNT = 1200;
 const MAX_SYMBOL_COUNT = 150;
@@ -136,6 +137,14 @@ function buildVisibleSplays(
   return splayCount <= MAX_SPLAY_COUNT ? buildSplaysPath(network, stations, view, frame) : '';
 }
 
+/** False where station dots and splays would blot out the legs between them. */
+function isDetailLegible(stations: readonly Station[], scale: number): boolean {
+  if (scale < MIN_DETAIL_SCALE || stations.length > MAX_DETAIL_STATION_COUNT) return false;
+  const legs = stations.flatMap(({ incomingLeg }) => incomingLeg ?? []);
+  const totalLength = legs.reduce((sum, leg) => sum + leg.lengthMetres, 0);
+  return totalLength * scale >= legs.length * MIN_DETAIL_LEG_POINTS;
+}
+
 /** Builds what lies within `frame`. The station named `currentStationName` always has a label. */
 export function buildScene(content: MapContent, frame: Frame, currentStationName: string): Scene {
   const { network, view } = content;
@@ -146,7 +155,7 @@ export function buildScene(content: MapContent, frame: Frame, currentStationName
     expandBounds(bounds, SPLAY_REACH_METRES),
   );
   const stations = findStationsInBounds(network, view, bounds, nearStations);
-  const isDetailed = frame.scale >= MIN_DETAIL_SCALE && stations.length <= MAX_DETAIL_STATION_COUNT;
+  const isDetailed = isDetailLegible(stations, frame.scale);
   return {
     paths: {
       grid: buildGridPath(frame, network.options.lengthUnit),

@@ -97,3 +97,9 @@ test('keeps the canvas of a tablet under 8 megapixels', () => {
 
   expect(frame.width * frame.height * 2 ** 2).toBeLessThanOrEqual(8_000_000);
 });
+
+test('leaves out station dots that would cover their legs', () => {
+  const survey = buildSurvey([['A0', 'A1', 2, 90, 0]]);
+
+  expect([4, 8].map((scale) => draw(survey, scale).paths.stations !== '')).toEqual([false, true]);
+});

@@ -36,8 +36,10 @@ export class PreviewApp {
     return this.page.getByRole('textbox', { name, exact: true }).last();
   }
 
+  /** The first match that is visible and not on a covered screen. */
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text).filter({ visible: true }).first();
+    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page.getByText(text).and(exposedElements).filter({ visible: true }).first();
   }
 
   tap(name: string | RegExp): Promise<void> {

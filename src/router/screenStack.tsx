@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useTheme } from '../hook/useTheme';
 import type { RouteParams } from '../types/routes';
@@ -20,7 +21,13 @@ export function ScreenStack(): ReactNode {
   const { isRed } = useTheme();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, autoHideHomeIndicator: isRed }}
+      screenOptions={{
+        headerShown: false,
+        cardStyle: { flex: 1 },
+        autoHideHomeIndicator: isRed,
+        // In a browser a detached screen has no layout, so a FlashList on it mounts all of its rows.
+        detachPreviousScreen: Platform.OS !== 'web',
+      }}
     >
       <Stack.Screen name="SurveyList" component={SurveyListScreen} />
       <Stack.Screen name="NewSurvey" component={NewSurveyScreen} />
@@ -34,12 +41,7 @@ export function ScreenStack(): ReactNode {
         />
         <Stack.Screen name="SurveyInfo" component={SurveyInfoScreen} />
         <Stack.Screen name="ShotList" component={ShotListScreen} />
-        {/* The rows of a detached FlashList can measure 0 pt, which makes it mount all of them. */}
-        <Stack.Screen
-          name="ShotEditor"
-          component={ShotEditorScreen}
-          options={{ detachPreviousScreen: false }}
-        />
+        <Stack.Screen name="ShotEditor" component={ShotEditorScreen} />
         <Stack.Screen name="Loops" component={LoopsScreen} />
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -124,6 +124,15 @@ test('mounts few rows of a long list, and scrolls to an import that sorts last',
   expect(await app.page.getByRole('button', { name: /station/ }).count()).toBeLessThan(30);
 });
 
+test('mounts few rows of a long list while a survey covers it', async () => {
+  const app = await startApp({ surveys: buildSurveys(100) });
+
+  await app.openSurvey('Passage');
+  await app.openMenuItem('Statistics');
+
+  expect(await app.page.getByLabel(/^Passage \d/).count()).toBeLessThan(30);
+});
+
 test('shows the first matches of a search begun far down the list', async () => {
   const app = await startApp({ surveys: buildSurveys(100) });
   await app.getText('Passage').hover();

@@ -1,10 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
 import { type Browser, chromium } from 'playwright-core';
 
 import type { Settings, Survey } from '../../src/survey/types';
-import { PREVIEW_DIRECTORY } from './buildPreview';
 import { PreviewApp } from './previewApp';
+import { startPreviewServer } from './previewServer';
 
 export const SCREENS = {
   small: { width: 360, height: 640, insets: { top: 24 } },
@@ -39,7 +38,7 @@ export function launchBrowser(): Promise<Browser> {
   return chromium.launch({ executablePath, args: ['--disable-lcd-text', '--disable-gpu'] });
 }
 
-/** Opens the built preview as a new install on a touch screen. Its files are read from disk. */
+/** Opens the built preview as a new install on a touch screen. */
 export async function openApp(browser: Browser, options: AppOptions = {}): Promise<PreviewApp> {
   const { surveys, settings, screen = 'phone', pixelRatio = 2 } = options;
   const { width, height, insets } = SCREENS[screen];
@@ -50,11 +49,8 @@ export async function openApp(browser: Browser, options: AppOptions = {}): Promi
     isMobile: true,
   });
   context.setDefaultTimeout(30_000);
-  await context.route('http://localhost/**', (route) => {
-    const { pathname } = new URL(route.request().url());
-    const contentType = pathname.endsWith('.bundle') ? 'text/javascript' : undefined;
-    return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, pathname), contentType });
-  });
+  const server = await startPreviewServer();
+  context.on('close', server.close);
   const seedJson = JSON.stringify(JSON.stringify({ surveys, settings }));
   await context.addInitScript(`window.previewSeed = JSON.parse(${seedJson});`);
 
@@ -62,6 +58,6 @@ export async function openApp(browser: Browser, options: AppOptions = {}): Promi
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   const app = new PreviewApp(page, session);
-  await page.goto('http://localhost/index.html');
+  await page.goto(server.url);
   return app;
 }

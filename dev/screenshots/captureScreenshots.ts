@@ -14,7 +14,7 @@ import { getScreenNames, openScenario, type Scenario } from './scenario';
 
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 const NIGHT_MODES: NightMode[] = ['dark', 'off', 'red'];
-const PARALLEL_PAGE_COUNT = 3;
+const PARALLEL_PAGE_COUNT = 4;
 
 interface Capture {
   name: string;
@@ -33,7 +33,7 @@ function listCaptures(scenario: Scenario): Capture[] {
 
 async function saveCapture(browser: Browser, capture: Capture): Promise<void> {
   const { name, scenario, nightMode, screen } = capture;
-  const app = await openScenario(browser, scenario, nightMode, screen);
+  const app = await openScenario(browser, scenario, { nightMode, screen });
   const basePath = path.join(OUTPUT_DIRECTORY, name);
   await app.page.screenshot({ path: `${basePath}.png` });
   if (nightMode === 'dark' && screen === 'small') {

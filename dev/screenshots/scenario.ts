@@ -13,6 +13,12 @@ export interface Scenario {
   reach(app: PreviewApp): Promise<void>;
 }
 
+export interface ScenarioOptions {
+  nightMode: NightMode;
+  screen: ScreenName;
+  pixelRatio?: number;
+}
+
 export function getScreenNames({ hasWideLayout }: Scenario): ScreenName[] {
   return hasWideLayout ? ['small', 'phone', 'landscape', 'tablet'] : ['small', 'phone'];
 }
@@ -20,13 +26,13 @@ export function getScreenNames({ hasWideLayout }: Scenario): ScreenName[] {
 export async function openScenario(
   browser: Browser,
   scenario: Scenario,
-  nightMode: NightMode,
-  screen: ScreenName,
+  { nightMode, screen, pixelRatio }: ScenarioOptions,
 ): Promise<PreviewApp> {
   const app = await openApp(browser, {
     surveys: scenario.surveys,
     settings: { nightMode },
     screen,
+    pixelRatio,
   });
   await scenario.reach(app);
   await app.waitUntilSettled();

@@ -1,7 +1,7 @@
 import { enlargeText } from '../../dev/browser/enlargeText';
 import { loadScenarios } from '../../dev/screenshots/loadScenarios';
 import { MIN_TOUCH_SIZE } from '../../src/assets/theme';
-import { startScenario } from './support/startApp';
+import { inspectScenario } from './support/startApp';
 
 // These functions run in the page, so they can use nothing from this module.
 
@@ -42,25 +42,23 @@ function findCutText() {
         text.scrollHeight > text.clientHeight + 2
       );
     })
-    .map((text) => text.innerText);
+    .map((text) => `"${text.innerText}" is cut off`);
 }
 
-describe.each(loadScenarios())('$name on the small screen', (scenario) => {
-  test('gives every control a role, a name and a 48 pt target', async () => {
-    const app = await startScenario(scenario, 'dark', 'small');
+// Layout does not depend on the pixel ratio, and a ratio of 1 has the fewest pixels to paint.
+const OPTIONS = { nightMode: 'dark', screen: 'small', pixelRatio: 1 } as const;
 
-    expect(await app.page.evaluate(findControlFaults, MIN_TOUCH_SIZE)).toEqual([]);
-  });
-
-  // Very long names end in an ellipsis by design.
-  if (!scenario.name.includes('long')) {
-    test('cuts off no text at 130% font size', async () => {
-      const app = await startScenario(scenario, 'dark', 'small');
-
+describe('controls have a role, a name and a 48 pt target, and text fits at 130%', () => {
+  test.concurrent.each(loadScenarios())('$name', async (scenario) => {
+    const faults = await inspectScenario(scenario, OPTIONS, async (app) => {
+      const controlFaults = await app.page.evaluate(findControlFaults, MIN_TOUCH_SIZE);
+      // Very long names end in an ellipsis by design.
+      if (scenario.name.includes('long')) return controlFaults;
       await enlargeText(app.page);
       await app.waitUntilSettled();
-
-      expect(await app.page.evaluate(findCutText)).toEqual([]);
+      return [...controlFaults, ...(await app.page.evaluate(findCutText))];
     });
-  }
+
+    expect(faults).toEqual([]);
+  });
 });

@@ -5,4 +5,5 @@ module.exports = {
   transform: require('../support/nodeTransform'),
   testTimeout: 180_000,
   maxWorkers: 2,
+  maxConcurrency: 4,
 };

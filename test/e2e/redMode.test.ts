@@ -2,7 +2,7 @@ import { PNG } from 'pngjs';
 
 import { loadScenarios } from '../../dev/screenshots/loadScenarios';
 import { getScreenNames } from '../../dev/screenshots/scenario';
-import { startScenario } from './support/startApp';
+import { inspectScenario } from './support/startApp';
 
 const MAX_GREEN_OR_BLUE = 48;
 
@@ -20,10 +20,13 @@ function findBrightPixel({ data, width }: PNG) {
   return null;
 }
 
-test.each(CASES)('%s on the %s screen has only red pixels', async (_name, screen, scenario) => {
-  const app = await startScenario(scenario, 'red', screen);
+test.concurrent.each(CASES)(
+  '%s on the %s screen has only red pixels',
+  async (_name, screen, scenario) => {
+    const image = await inspectScenario(scenario, { nightMode: 'red', screen }, (app) =>
+      app.page.screenshot(),
+    );
 
-  const image = PNG.sync.read(await app.page.screenshot());
-
-  expect(findBrightPixel(image)).toBeNull();
-});
+    expect(findBrightPixel(PNG.sync.read(image))).toBeNull();
+  },
+);

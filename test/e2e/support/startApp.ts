@@ -1,14 +1,12 @@
 import type { Browser } from 'playwright-core';
 
-import {
-  type AppOptions,
-  launchBrowser,
-  openApp,
-  type ScreenName,
-} from '../../../dev/browser/launch';
+import { type AppOptions, launchBrowser, openApp } from '../../../dev/browser/launch';
 import type { PreviewApp } from '../../../dev/browser/previewApp';
-import { openScenario, type Scenario } from '../../../dev/screenshots/scenario';
-import type { NightMode } from '../../../src/survey/types';
+import {
+  openScenario,
+  type Scenario,
+  type ScenarioOptions,
+} from '../../../dev/screenshots/scenario';
 
 let browser: Browser;
 const openApps: PreviewApp[] = [];
@@ -25,11 +23,23 @@ afterEach(async () => {
 
 afterAll(() => browser.close());
 
-/** Opens the app in the state of `scenario`. The test fails if the page logs an error. */
-export async function startScenario(scenario: Scenario, nightMode: NightMode, screen: ScreenName) {
-  const app = await openScenario(browser, scenario, nightMode, screen);
-  openApps.push(app);
-  return app;
+/**
+ * Returns what `inspect` finds in the state of `scenario`, and fails if the page logs an error. It
+ * closes its own page, so concurrent tests can call it.
+ */
+export async function inspectScenario<Result>(
+  scenario: Scenario,
+  options: ScenarioOptions,
+  inspect: (app: PreviewApp) => Promise<Result>,
+) {
+  const app = await openScenario(browser, scenario, options);
+  try {
+    const result = await inspect(app);
+    expect(app.errors).toEqual([]);
+    return result;
+  } finally {
+    await app.close();
+  }
 }
 
 /** Opens a new install. The test fails if the page logs an error. */

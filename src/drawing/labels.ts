@@ -10,6 +10,8 @@ export interface StationLabel extends Point {
 }
 
 export const LABEL_FONT_SIZE = 12;
+/** The radius of the ring around the current station, in screen points. */
+export const STATION_RING_RADIUS = 11;
 const MAX_LABEL_COUNT = 90;
 const CHARACTER_WIDTH = LABEL_FONT_SIZE * 0.64;
 const STATION_GAP = 6;
@@ -96,6 +98,12 @@ export function createLabel(station: Station, box: Bounds): StationLabel {
   return { name: station.name, x: box.minX, y: box.maxY - LABEL_FONT_SIZE * 0.15 };
 }
 
+function getRingBox(station: Station, view: MapView, viewport: Viewport): Bounds {
+  const { x, y } = toScreenPoint(projectStation(station, view), viewport);
+  const radius = STATION_RING_RADIUS;
+  return { minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius };
+}
+
 /** Labels as many of `stations` as fit without overlap. `currentStation` is labelled first. */
 export function layOutLabels(
   stations: readonly Station[],
@@ -107,10 +115,10 @@ export function layOutLabels(
     (station) => station !== currentStation,
   );
   const labels: StationLabel[] = [];
-  const usedBoxes: Bounds[] = [];
+  // The current station has a ring around it, which every label must clear.
+  const usedBoxes = currentStation ? [getRingBox(currentStation, view, viewport)] : [];
   for (const station of currentStation ? [currentStation, ...others] : others) {
-    // The current station has a ring around it, which its label must clear.
-    const gap = station === currentStation ? 2 * STATION_GAP : STATION_GAP;
+    const gap = station === currentStation ? STATION_RING_RADIUS + 2 : STATION_GAP;
     const box = getLabelBoxes(station, view, viewport, gap).find(
       (candidate) => !usedBoxes.some((used) => intersectsBounds(candidate, used)),
     );

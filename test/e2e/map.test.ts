@@ -1,11 +1,12 @@
+import type { ScreenName } from '../../dev/browser/launch';
 import { tapMap } from '../../dev/browser/sketchTouches';
 import { buildSurvey, STRAIGHT_PASSAGE } from '../support/builders';
 import { matchPoint } from '../support/sketchShapes';
 import { startCountingCommits } from './support/countCommits';
 import { startApp } from './support/startApp';
 
-async function openMap() {
-  const app = await startApp({ surveys: [buildSurvey(STRAIGHT_PASSAGE)] });
+async function openMap(screen?: ScreenName) {
+  const app = await startApp({ surveys: [buildSurvey(STRAIGHT_PASSAGE)], screen });
   await app.openSurvey('Upper series');
   await app.waitUntilSettled();
   return app;
@@ -46,7 +47,7 @@ test('keeps the map under both fingers during a pinch', async () => {
 });
 
 test('pans and zooms with no React render until the fingers lift', async () => {
-  const app = await startApp({ surveys: [buildSurvey(STRAIGHT_PASSAGE)] });
+  const app = await startApp({ surveys: [buildSurvey(STRAIGHT_PASSAGE)], screen });
   const getCommitCount = await startCountingCommits(app);
   await app.openSurvey('Upper series');
   await app.waitUntilSettled();
@@ -98,4 +99,16 @@ test('draws a tapped leg of the elevation vertically', async () => {
   await app.tap('Vertical');
 
   expect(await app.getPathPoints('map-stations')).toEqual([a0, a1, a1, a2].map(matchPoint));
+});
+
+test('shows the leg directions above the survey on a small screen', async () => {
+  const app = await openMap('small');
+  await app.tap('Elevation');
+  await app.waitUntilSettled();
+  const [, a1] = await app.getPathPoints('map-stations');
+
+  await tapMap(app, a1);
+
+  const { y, height } = (await app.getControl('Vertical').boundingBox())!;
+  expect(y + height).toBeLessThan(a1.y);
 });

@@ -1,5 +1,6 @@
 import { tapMap } from '../../browser/sketchTouches';
 import { createSampleSurvey } from '../../samples/sampleSurvey';
+import { buildSurvey } from '../../samples/surveyBuilder';
 import type { Scenario } from '../scenario';
 
 const surveys = [createSampleSurvey()];
@@ -32,11 +33,23 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'workspace-leg-direction',
     surveys,
+    hasWideLayout: true,
     async reach(app) {
       await app.openSurvey('Upper series');
       await app.tap('Elevation');
       await app.waitUntilSettled();
       await tapMap(app, (await app.getPathPoints('map-stations'))[3]);
+      await app.waitForText('Vertical');
+    },
+  },
+  {
+    name: 'workspace-station-long-name',
+    surveys: [buildSurvey([['A0', 'upper_series.far_eastern_streamway.no_12', 12, 90, -40]])],
+    async reach(app) {
+      await app.openSurvey('Upper series');
+      await app.tap('Elevation');
+      await app.waitUntilSettled();
+      await tapMap(app, (await app.getPathPoints('map-stations'))[1]);
       await app.waitForText('Vertical');
     },
   },

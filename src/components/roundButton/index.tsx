@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, type Palette } from '../../assets/theme';
 import { createStylesHook } from '../../hook/useTheme';
@@ -19,14 +20,17 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
   const { icon, label, onPress, variant = 'filled', iconColor, isDisabled } = props;
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.button, styles[variant]]}
-    >
-      <Icon name={icon} size={variant === 'plain' ? 26 : 22} color={iconColor} />
-    </Touchable>
+    // The fill stays opaque while the button is pressed or disabled, so the map cannot show through.
+    <View style={variant === 'filled' && styles.fill}>
+      <Touchable
+        aria-label={label}
+        disabled={isDisabled}
+        onPress={() => onPress()}
+        style={[styles.button, styles[variant]]}
+      >
+        <Icon name={icon} size={variant === 'plain' ? 26 : 22} color={iconColor} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -38,7 +42,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  filled: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  fill: { borderRadius: MIN_TOUCH_SIZE / 2, backgroundColor: colors.surface },
+  filled: { borderWidth: 1, borderColor: colors.border },
   outlined: { borderWidth: 2, borderColor: colors.border },
   plain: {},
 }));

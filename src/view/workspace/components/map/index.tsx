@@ -7,8 +7,10 @@ import { getCanvasFrame } from '../../../../drawing/scene';
 import type { Size } from '../../../../drawing/viewport';
 import { useAppDispatch, useAppSelector } from '../../../../hook/useStore';
 import { createStylesHook } from '../../../../hook/useTheme';
+import type { RootState } from '../../../../redux/rootReducer';
 import { selectSelectedElement, selectStationAt } from '../../../../redux/selectionThunks';
-import { selectMapContent, selectSurvey } from '../../../../redux/selectors';
+import { selectDraft, selectMapContent, selectSurvey } from '../../../../redux/selectors';
+import { findExtendableLeg } from '../../../../survey/elevationEdits';
 import { findConnectedStation, findReachedStation } from '../../../../survey/network';
 import type { Point } from '../../../../survey/types';
 import { LiveLayer } from '../sketch/liveLayer';
@@ -17,6 +19,7 @@ import { SelectionLayer } from '../sketch/selectionLayer';
 import { SelectionPanel } from '../sketch/selectionPanel';
 import { TOOLBAR_HEIGHT } from '../sketch/sketchToolbar';
 import { useSketchTool } from '../sketch/useSketchTool';
+import { LegDirectionControl } from './legDirectionControl';
 import { LoopCard } from './loopCard';
 import { MapCanvas } from './mapCanvas';
 import { MapControls } from './mapControls';
@@ -33,9 +36,18 @@ interface SurveyMapProps {
   bottomInset: number;
 }
 
+/** On a shorter map, a station card with two rows would cover too much of the survey. */
+const MIN_TALL_CARD_MAP_HEIGHT = 360;
+
 /** On a phone in landscape, the toolbar and a panel stand side by side, to save height. */
 function isWideAndShort({ width, height }: Size): boolean {
   return width >= 730 && height < 500;
+}
+
+/** The station that the surveyor stands at. */
+function selectCurrentStationName(state: RootState): string {
+  const { isSwapped, fromName, toName } = selectDraft(state);
+  return isSwapped ? toName : fromName;
 }
 
 export function SurveyMap(props: SurveyMapProps): ReactNode {
@@ -63,6 +75,7 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
   );
   const selectedElement = useAppSelector(selectSelectedElement)?.element;
   const lastShot = useAppSelector((state) => selectSurvey(state).shots.at(-1));
+  const currentStationName = useAppSelector(selectCurrentStationName);
   const { network, view } = content;
 
   const newestStation = lastShot && findReachedStation(network, lastShot);
@@ -91,11 +104,22 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
 
   const selectedStation =
     selection?.kind === 'station' ? findConnectedStation(network, selection.name) : undefined;
+  const markedStation = selectedStation ?? findConnectedStation(network, currentStationName);
+  const selectedLeg =
+    view === 'elevation' && selectedStation ? findExtendableLeg(selectedStation) : undefined;
+  const legControl = selectedLeg && <LegDirectionControl leg={selectedLeg} />;
+  const hasRoomForTallCard = size.height >= MIN_TALL_CARD_MAP_HEIGHT;
 
   function renderCard(): ReactNode {
     if (isSketching && isPointPickerOpen) return <PointPicker />;
     if (selectedElement) return <SelectionPanel element={selectedElement} />;
-    if (selectedStation) return <StationCard station={selectedStation} network={network} />;
+    if (selectedStation) {
+      return (
+        <StationCard station={selectedStation} network={network}>
+          {hasRoomForTallCard && legControl}
+        </StationCard>
+      );
+    }
     return highlightShape?.loop && <LoopCard loop={highlightShape.loop} />;
   }
 
@@ -113,13 +137,15 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
             <SceneLayer
               content={content}
               frame={frame}
-              newestStationName={newestStation?.name ?? ''}
+              markedStationName={markedStation?.name ?? ''}
             />
             <MarkerLayer
               content={content}
               frame={frame}
               highlightShape={highlightShape}
               selectedStation={selectedStation}
+              selectedLeg={selectedLeg}
+              markedStation={markedStation}
             />
             {selectedElement && <SelectionLayer frame={frame} feedback={feedback} />}
           </MapCanvas>
@@ -128,6 +154,7 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
       </GestureDetector>
       <MapControls
         scale={viewport.scale}
+        topControl={!hasRoomForTallCard && legControl}
         card={renderCard()}
         footer={footer}
         isFooterInline={isToolbarInline}

@@ -44,6 +44,6 @@ export function LegDirectionControl({ leg }: { leg: Leg }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: 76, paddingLeft: 8 },
+  name: { width: 76, paddingLeft: 10 },
   control: { flex: 1 },
 });

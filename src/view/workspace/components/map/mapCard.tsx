@@ -37,7 +37,7 @@ export function MapCard(props: MapCardProps): ReactNode {
           </View>
         )}
         <View style={styles.texts}>
-          <AppText variant="heading" color={titleColor} numberOfLines={1}>
+          <AppText variant="strong" color={titleColor} numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="caption" color="secondaryText">
@@ -53,7 +53,14 @@ export function MapCard(props: MapCardProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: 4, padding: 6, borderColor: colors.border },
+  card: {
+    width: '100%',
+    maxWidth: 460,
+    alignSelf: 'center',
+    gap: 4,
+    padding: 6,
+    borderColor: colors.border,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   icon: { paddingLeft: 6 },
   texts: { flex: 1, paddingHorizontal: 8 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../../../components/card';
 import { MapViewControl } from '../../../../components/mapViewControl';
 import { NoticeBar } from '../../../../components/noticeBar';
 import { RoundButton } from '../../../../components/roundButton';
@@ -15,6 +16,8 @@ import { ScaleBar } from './scaleBar';
 
 interface MapControlsProps {
   scale: number;
+  /** Replaces the switch between plan and elevation. */
+  topControl: ReactNode;
   /** Replaces the bottom row while something on the map is selected, or a picker is open. */
   card: ReactNode;
   footer: ReactNode;
@@ -26,7 +29,7 @@ interface MapControlsProps {
 
 /** Floats over the map, so that nothing here resizes it. */
 export function MapControls(props: MapControlsProps): ReactNode {
-  const { scale, card, footer, isFooterInline, bottomInset, onFit } = props;
+  const { scale, topControl, card, footer, isFooterInline, bottomInset, onFit } = props;
   const dispatch = useAppDispatch();
   const view = useAppSelector(selectMapView);
   const isSketching = useAppSelector((state) => state.map.isSketching);
@@ -37,11 +40,15 @@ export function MapControls(props: MapControlsProps): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.passThrough, { paddingBottom: bottomInset }]}>
       <View style={styles.top}>
         <View style={styles.topLeft}>
-          <MapViewControl
-            variant="pill"
-            value={view}
-            onChange={(next) => dispatch(mapViewChanged(next))}
-          />
+          {topControl ? (
+            <Card style={styles.topCard}>{topControl}</Card>
+          ) : (
+            <MapViewControl
+              variant="pill"
+              value={view}
+              onChange={(next) => dispatch(mapViewChanged(next))}
+            />
+          )}
           {view === 'plan' && <NorthArrow />}
         </View>
         {isSketching && <DoneButton />}
@@ -91,6 +98,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   topLeft: { flex: 1, alignItems: 'flex-start', gap: 12, pointerEvents: 'box-none' },
+  topCard: { width: '100%', maxWidth: 380, padding: 0 },
   bottom: { gap: 8, padding: 10, pointerEvents: 'box-none' },
   inlineRow: { flexDirection: 'row', alignItems: 'flex-end' },
   inlineCell: { flex: 1, paddingRight: 0, paddingBottom: 8 },

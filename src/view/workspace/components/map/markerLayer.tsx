@@ -4,6 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { StrokePath } from '../../../../components/strokePath';
 import type { HighlightShape } from '../../../../drawing/highlight';
+import { STATION_RING_RADIUS } from '../../../../drawing/labels';
 import { buildPolylinePath } from '../../../../drawing/polylinePath';
 import { getPreviewLeg } from '../../../../drawing/previewLeg';
 import type { MapContent } from '../../../../drawing/scene';
@@ -11,10 +12,8 @@ import { type Frame, toScreenPoint } from '../../../../drawing/viewport';
 import { useAppSelector } from '../../../../hook/useStore';
 import { useTheme } from '../../../../hook/useTheme';
 import { selectDraft } from '../../../../redux/selectors';
-import { findExtendableLeg } from '../../../../survey/elevationEdits';
 import { isAboveTolerance } from '../../../../survey/loops';
-import { findConnectedStation } from '../../../../survey/network';
-import type { Station } from '../../../../survey/networkTypes';
+import type { Leg, Station } from '../../../../survey/networkTypes';
 import { projectStation } from '../../../../survey/projection';
 import type { Point } from '../../../../survey/types';
 
@@ -23,21 +22,19 @@ interface MarkerLayerProps {
   frame: Frame;
   highlightShape: HighlightShape | null;
   selectedStation: Station | undefined;
+  selectedLeg: Leg | undefined;
+  /** The selected station, or else the one that the next shot starts at. */
+  markedStation: Station | undefined;
 }
 
-/** What changes without a saved edit: the From station, the preview leg and any highlight. */
+/** What changes without a saved edit: the station ring, the preview leg and any highlight. */
 export function MarkerLayer(props: MarkerLayerProps): ReactNode {
-  const { content, frame, highlightShape, selectedStation } = props;
+  const { content, frame, highlightShape, selectedStation, selectedLeg, markedStation } = props;
   const { network, view } = content;
   const { colors } = useTheme();
   const draft = useAppSelector(selectDraft);
   const closureTolPct = useAppSelector((state) => state.settings.closureTolPct);
-  const currentStation = findConnectedStation(
-    network,
-    draft.isSwapped ? draft.toName : draft.fromName,
-  );
   const previewLeg = getPreviewLeg(draft, network, view);
-  const selectedLeg = view === 'elevation' && selectedStation && findExtendableLeg(selectedStation);
 
   const buildPath = (points: readonly Point[]): string => buildPolylinePath(points, frame);
 
@@ -96,8 +93,12 @@ export function MarkerLayer(props: MarkerLayerProps): ReactNode {
           {renderRing(previewLeg[1], 4, colors.accent)}
         </>
       )}
-      {currentStation && renderRing(projectStation(currentStation, view), 11, colors.accent)}
-      {selectedStation && renderRing(projectStation(selectedStation, view), 15, colors.text)}
+      {markedStation &&
+        renderRing(
+          projectStation(markedStation, view),
+          STATION_RING_RADIUS,
+          selectedStation ? colors.text : colors.accent,
+        )}
     </Svg>
   );
 }

@@ -10,7 +10,8 @@ import { useTheme } from '../../../../hook/useTheme';
 interface SceneLayerProps {
   content: MapContent;
   frame: Frame;
-  newestStationName: string;
+  /** The station with a ring, which is always labelled. */
+  markedStationName: string;
 }
 
 /** In screen points. */
@@ -21,11 +22,11 @@ const LABEL_FONT = { fontSize: LABEL_FONT_SIZE, fontWeight: '600' };
 
 /** The map's main layer. Any change repaints all of it, so it holds only what is saved. */
 export const SceneLayer = memo(function SceneLayer(props: SceneLayerProps): ReactNode {
-  const { content, frame, newestStationName } = props;
+  const { content, frame, markedStationName } = props;
   const { colors } = useTheme();
   const { paths, labels } = useMemo(
-    () => buildScene(content, frame, newestStationName),
-    [content, frame, newestStationName],
+    () => buildScene(content, frame, markedStationName),
+    [content, frame, markedStationName],
   );
   const spans = labels.map(({ name, x, y }) => (
     <TSpan key={name} x={x} y={y}>

@@ -4,17 +4,15 @@ import { ActionButton } from '../../../../components/actionButton';
 import { useAppDispatch, useAppSelector } from '../../../../hook/useStore';
 import { editDraft } from '../../../../redux/editThunks';
 import { selectionChanged } from '../../../../redux/mapSlice';
-import { selectMapView } from '../../../../redux/selectors';
 import { getNamesFrom } from '../../../../survey/draft';
-import { findExtendableLeg } from '../../../../survey/elevationEdits';
 import type { Network, Station } from '../../../../survey/networkTypes';
 import { formatLength } from '../../../../survey/numberText';
-import { LegDirectionControl } from './legDirectionControl';
 import { MapCard } from './mapCard';
 
 interface StationCardProps {
   station: Station;
   network: Network;
+  children?: ReactNode;
 }
 
 /** Depth is measured from the survey's first station. */
@@ -23,12 +21,10 @@ function describeDepth(station: Station, network: Network): string {
   return station.z >= 0.05 ? `Height ${distance}` : `Depth ${distance}`;
 }
 
-export function StationCard({ station, network }: StationCardProps): ReactNode {
+export function StationCard({ station, network, children }: StationCardProps): ReactNode {
   const dispatch = useAppDispatch();
-  const view = useAppSelector(selectMapView);
   // Sketching never changes the From station.
   const canContinue = useAppSelector((state) => !state.map.isSketching);
-  const leg = view === 'elevation' && findExtendableLeg(station);
 
   function closeCard(): void {
     dispatch(selectionChanged(null));
@@ -50,7 +46,7 @@ export function StationCard({ station, network }: StationCardProps): ReactNode {
       }
       onClose={closeCard}
     >
-      {leg && <LegDirectionControl leg={leg} />}
+      {children}
     </MapCard>
   );
 }

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { StrokePath } from '../../../../components/strokePath';
 import { buildPolylinePath } from '../../../../drawing/polylinePath';
-import {
-  buildRingsPath,
-  buildSelectionPaths,
-  type ToolFeedback,
-} from '../../../../drawing/toolFeedback';
-import type { Frame } from '../../../../drawing/viewport';
+import { buildSelectionPaths, type ToolFeedback } from '../../../../drawing/toolFeedback';
+import { type Frame, toScreenPoint } from '../../../../drawing/viewport';
 import { useAppSelector } from '../../../../hook/useStore';
 import { useTheme } from '../../../../hook/useTheme';
 import { selectSelectedElement } from '../../../../redux/selectionThunks';
@@ -36,6 +32,7 @@ export function SelectionLayer({ frame, feedback }: SelectionLayerProps): ReactN
 
   const { element, anchorPosition, nodes } = selected;
   const paths = buildSelectionPaths(selected, frame, !isMoveMode);
+  const anchor = toScreenPoint(anchorPosition, frame);
   const anchorColor = getSelectionColor(theme);
   const linkPath = buildPolylinePath([anchorPosition, findMidpoint(nodes)], frame);
 
@@ -45,12 +42,7 @@ export function SelectionLayer({ frame, feedback }: SelectionLayerProps): ReactN
         {element.anchorStation !== null && (
           <>
             <StrokePath data={linkPath} color={anchorColor} width={1.4} isDashed />
-            <StrokePath
-              testID="selection-anchor"
-              data={buildRingsPath([anchorPosition], frame)}
-              color={anchorColor}
-              width={1.4}
-            />
+            <Circle cx={anchor.x} cy={anchor.y} r={5} fill={anchorColor} />
           </>
         )}
         {getSelectionStrokes(theme).map(({ name, path, color, width }) => (

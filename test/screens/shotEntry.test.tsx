@@ -208,6 +208,14 @@ describe('hints and checks', () => {
     expect(screen.getAllByLabelText(/^Station /)).toEqual([getFormControl('Station B1')]);
   });
 
+  test('a complete name is not offered as its own hint', async () => {
+    await renderWorkspace(buildSurvey(STRAIGHT_PASSAGE));
+
+    await typeShot({ to: 'A1' });
+
+    expect(screen.queryByLabelText(/^Station /)).toBeNull();
+  });
+
   test('a hint that closes a loop shows the closure before Add', async () => {
     await renderWorkspace(buildSurvey(SQUARE_LOOP.slice(0, 3)));
     await focusField('To');

@@ -11,23 +11,27 @@ interface ErrorCalloutProps {
   message: string;
   /** Distance of the field's centre from the form's left edge, as a fraction of the form's width. */
   fieldCenter: number;
-  /** True for a field of the first row, which has no room above it. */
+  /** True for a field of the first row. */
   isBelowField: boolean;
 }
 
-const POINTER_SIZE = 10;
+const POINTER_SIZE = 8;
+/** How far a field's label reaches into its row. */
+const LABEL_HEIGHT = 24;
 
-/** Points at an invalid field. It floats over the other row of fields, so that no key moves. */
+/** Points at an invalid field. It lies over the readings' labels, so it hides no value or key. */
 export function ErrorCallout({ message, fieldCenter, isBelowField }: ErrorCalloutProps): ReactNode {
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <View style={[styles.callout, isBelowField ? styles.below : styles.above]}>
-      <View style={{ flexGrow: fieldCenter }} />
+    <View style={styles.callout}>
       <View role="alert" accessible aria-label={message} style={styles.bubble}>
-        <IconMessage icon="alert-circle" color="danger" message={message} />
+        <View style={{ flexGrow: fieldCenter }} />
+        <View style={styles.message}>
+          <IconMessage icon="alert-circle" color="danger" message={message} />
+        </View>
+        <View style={{ flexGrow: 1 - fieldCenter }} />
       </View>
-      <View style={{ flexGrow: 1 - fieldCenter }} />
       <View
         style={[
           styles.pointer,
@@ -40,13 +44,18 @@ export function ErrorCallout({ message, fieldCenter, isBelowField }: ErrorCallou
 }
 
 const useStyles = createStylesHook((colors) => ({
-  callout: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', pointerEvents: 'none' },
-  above: { bottom: '80%', marginBottom: CELL_PADDING },
-  below: { top: '20%', marginTop: CELL_PADDING },
+  callout: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '80%',
+    marginBottom: -LABEL_HEIGHT,
+    pointerEvents: 'none',
+  },
   bubble: {
-    flexShrink: 1,
-    minHeight: 34,
-    justifyContent: 'center',
+    minHeight: 26,
+    flexDirection: 'row',
+    alignItems: 'center',
     marginHorizontal: CELL_PADDING,
     paddingHorizontal: 10,
     borderRadius: RADIUS,
@@ -54,6 +63,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.danger,
     backgroundColor: colors.background,
   },
+  message: { flexShrink: 1 },
   pointer: {
     position: 'absolute',
     width: POINTER_SIZE,

@@ -51,7 +51,7 @@ export function Key(props: KeyProps): ReactNode {
           <Icon name={icon} size={24} color={color} />
         ) : (
           <AppText
-            variant={variant === 'outlined' ? 'strong' : 'heading'}
+            variant={variant === 'outlined' ? 'label' : 'heading'}
             color={color}
             numberOfLines={1}
             adjustsFontSizeToFit

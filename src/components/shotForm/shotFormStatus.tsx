@@ -39,12 +39,18 @@ function findHints(form: ShotFormState, network: Network): string[] {
   const text = draft[cursor.field];
   const otherName = cursor.field === 'toName' ? draft.fromName : draft.toName;
   const prefix = isTextSelected(form) ? getSeriesPrefix(text) : text;
-  return findStationHints(prefix, network, MAX_HINT_COUNT).filter((name) => name !== otherName);
+  const hints = findStationHints(prefix, network, MAX_HINT_COUNT).filter(
+    (name) => name !== otherName,
+  );
+  // A hint that only repeats the field would cover the map for nothing.
+  return hints.every((name) => name === text) ? [] : hints;
 }
 
 function describeLongNames({ fromName, toName, isSplay }: ShotDraft): string | null {
   const names = [fromName, isSplay ? 'splay' : toName];
-  return names.some((name) => name.length > MAX_LEGIBLE_NAME_LENGTH) ? names.join(' → ') : null;
+  return names.some((name) => name.length > MAX_LEGIBLE_NAME_LENGTH)
+    ? names.join(' →\u00A0')
+    : null;
 }
 
 /** The strip above a shot form: its checks, its names if they are long, and the station hints. */

@@ -104,6 +104,7 @@ export const ShotInput = memo(function ShotInput(props: ShotInputProps): ReactNo
           style={[
             styles.input,
             isSelected && styles.selectedText,
+            error !== undefined && styles.invalidText,
             { fontSize, paddingHorizontal: padding - 1 },
           ]}
         />
@@ -150,6 +151,7 @@ const useStyles = createStylesHook((colors) => ({
     fontVariant: ['tabular-nums'],
   },
   selectedText: { color: colors.accent },
+  invalidText: { color: colors.danger },
   frame: {
     position: 'absolute',
     inset: 0,

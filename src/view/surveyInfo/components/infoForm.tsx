@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { ActionButton } from '../../../components/actionButton';
-import { Dialog } from '../../../components/dialog';
+import { DiscardDialog } from '../../../components/discardDialog';
 import { Footer } from '../../../components/footer';
 import { ScrollColumn } from '../../../components/scrollColumn';
 import { areUnitsEqual, type UnitChangeMode } from '../../../survey/infoEdits';
@@ -59,11 +59,6 @@ export function InfoForm({ initialDetails, survey, onSave }: InfoFormProps): Rea
     }
   }
 
-  function discardChanges(action: NavigationAction): void {
-    setBlockedAction(null);
-    navigation.dispatch(action);
-  }
-
   return (
     <>
       <ScrollColumn>
@@ -87,17 +82,7 @@ export function InfoForm({ initialDetails, survey, onSave }: InfoFormProps): Rea
         />
       )}
       {blockedAction && (
-        <Dialog
-          title="Discard your changes?"
-          icon="create-outline"
-          tone="warning"
-          message="They have not been saved."
-          buttons={[
-            { label: 'Discard', variant: 'danger', onPress: () => discardChanges(blockedAction) },
-            { label: 'Keep editing', onPress: () => setBlockedAction(null) },
-          ]}
-          onDismiss={() => setBlockedAction(null)}
-        />
+        <DiscardDialog blockedAction={blockedAction} onClose={() => setBlockedAction(null)} />
       )}
     </>
   );

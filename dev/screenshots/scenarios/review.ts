@@ -53,8 +53,8 @@ export const SCENARIOS: Scenario[] = [
   }),
   createScenario('loops-empty', 'Loops', buildSurvey()),
   createScenario('loops-unexplained', 'Loops', unexplainedSurvey),
-  createScenario('loops-huge', 'Loops', hugeLoopSurvey),
-  createScenario('loops-stations', 'Loops', hugeLoopSurvey, (app) => app.tap(/^Show all/)),
+  createScenario('loops-long-names', 'Loops', hugeLoopSurvey),
+  createScenario('loops-long-names-dialog', 'Loops', hugeLoopSurvey, (app) => app.tap(/^Show all/)),
   createScenario('loops-map-plan', 'Loops', mistakenSurvey, (app) => app.tap(/above tolerance/)),
   createScenario('loops-map-elevation', 'Loops', mistakenSurvey, async (app) => {
     await app.tap(/above tolerance/);

@@ -65,6 +65,11 @@ export const SCENARIOS: Scenario[] = [
   ),
   { ...createEditorScenario('edited', (app) => typeShot(app, { length: 6 })), hasWideLayout: true },
   createScenario('editor-disconnected', (app) => app.tap(/^C1 to C2/)),
+  createEditorScenario('error', async (app) => {
+    await typeShot(app, { azimuth: 400 });
+    await app.tap('Save');
+  }),
+  createScenario('shots-newest-first', (app) => app.tap('Newest first')),
   createEditorScenario('reverse', (app) => app.tap('Reverse shot')),
   createScenario('editor-delete', async (app) => {
     await app.tap(/^A0 to A1/);

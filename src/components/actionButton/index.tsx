@@ -50,6 +50,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: 8,
     paddingHorizontal: 12,
+    paddingVertical: 4,
     borderRadius: RADIUS,
     borderWidth: 1,
   },

@@ -117,9 +117,10 @@ const styles = StyleSheet.create({
   highlighted: { paddingLeft: 9 },
   header: { paddingHorizontal: 13 },
   cells: { flexDirection: 'row' },
-  name: { flex: 1.12 },
-  length: { flex: 1.3, textAlign: 'right' },
-  angle: { flex: 1.04, textAlign: 'right' },
+  // A wide reading takes its room from the names, so that no digit is cut off.
+  name: { flex: 1 },
+  length: { minWidth: '23%', paddingLeft: 7, textAlign: 'right' },
+  angle: { minWidth: '21%', paddingLeft: 7, textAlign: 'right' },
 });
 
 const COLUMN_STYLES = [styles.name, styles.name, styles.length, styles.angle, styles.angle];

@@ -87,9 +87,7 @@ function OptionPicker({ label, options, isDisabled }: OptionPickerProps): ReactN
           </AppText>
           <Icon name="chevron-down" size={14} color="secondaryText" />
         </View>
-        <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-          {value}
-        </AppText>
+        <AppText variant="heading">{value}</AppText>
       </Touchable>
       {isOpen && (
         <Dialog
@@ -116,9 +114,10 @@ function OptionPicker({ label, options, isDisabled }: OptionPickerProps): ReactN
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: 8, paddingHorizontal: 12, paddingBottom: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 12, paddingBottom: 10 },
   field: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '40%',
     minHeight: 52,
     justifyContent: 'center',
     paddingHorizontal: 12,

@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: CONTROL_HEIGHT,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
-    padding: 4,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
   },
   label: { textAlign: 'center' },
 });

@@ -23,21 +23,22 @@ export function FigureCard({ label, value, unit, warning }: FigureCardProps): Re
       </AppText>
       <View style={styles.figure}>
         {warning !== undefined && <Icon name="warning" size={18} color="warning" />}
-        <AppText
-          variant="figure"
-          color={warning === undefined ? 'text' : 'warning'}
-          isNumeric
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.value}
-        >
-          {value ?? '–'}
+        <View style={styles.quantity}>
+          <AppText
+            variant="figure"
+            color={warning === undefined ? 'text' : 'warning'}
+            isNumeric
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {value ?? '–'}
+          </AppText>
           {unit !== undefined && (
             <AppText variant="caption" color="secondaryText">
-              {` ${unit}`}
+              {`\u00A0${unit}`}
             </AppText>
           )}
-        </AppText>
+        </View>
       </View>
     </Card>
   );
@@ -46,5 +47,10 @@ export function FigureCard({ label, value, unit, warning }: FigureCardProps): Re
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 2, paddingVertical: 12 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  value: { flex: 1 },
+  quantity: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+  },
 });

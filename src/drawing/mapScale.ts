@@ -10,7 +10,7 @@ export interface ScaleBar {
 }
 
 /** Returns the largest of 1, 2 and 5 times a power of ten that does not exceed `value`. */
-export function roundDownToStep(value: number): number {
+function roundDownToStep(value: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(value));
   const multiple = [5, 2].find((candidate) => candidate * magnitude <= value) ?? 1;
   return multiple * magnitude;

@@ -32,7 +32,7 @@ export const MIN_SCALE = 0.005;
 export const MAX_SCALE = 200;
 
 /** The closest that a fit zooms in, so that a survey of one short leg still shows its surroundings. */
-export const MAX_FIT_SCALE = 16;
+const MAX_FIT_SCALE = 16;
 
 export function createUniformPadding(points: number): Padding {
   return { top: points, right: points, bottom: points, left: points };

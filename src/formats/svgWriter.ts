@@ -40,7 +40,7 @@ const MAX_PAGE_LENGTH_METRES = 5;
 const DASH_PATTERN = [4, 6].map((points) => points * PATH_UNITS_PER_POINT).join(' ');
 
 /** Lays the survey out at the most detailed standard scale that fits on paper. */
-export function layOutSvgSheet(content: MapContent, info: SurveyInfo): Sheet {
+function layOutSvgSheet(content: MapContent, info: SurveyInfo): Sheet {
   let denominator = PREFERRED_SCALE_DENOMINATOR;
   for (;;) {
     const sheet = layOutSheet(content, info, denominator);

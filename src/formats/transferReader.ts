@@ -2,7 +2,7 @@ import type { Survey } from '../survey/types';
 import { InvalidRecordError, readSurveyRecords } from './transferRecords';
 import { FORMAT_VERSION } from './transferWriter';
 
-export const MAX_TRANSFER_FILE_BYTES = 50_000_000;
+const MAX_TRANSFER_FILE_BYTES = 50_000_000;
 export const INVALID_FILE_MESSAGE = 'Not a valid survey file';
 export const NEWER_FILE_MESSAGE = 'File is from a newer version';
 

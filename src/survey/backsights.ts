@@ -33,7 +33,7 @@ export function hasOmittedAzimuth(readings: Readings, angleUnit: AngleUnit): boo
 }
 
 /** Returns the signed shortest turn from azimuth `from` to azimuth `to`. */
-export function getAzimuthTurn(from: number, to: number, fullTurn: number): number {
+function getAzimuthTurn(from: number, to: number, fullTurn: number): number {
   return normalizeAzimuth(to - from + fullTurn / 2, fullTurn) - fullTurn / 2;
 }
 

@@ -3,7 +3,7 @@ import { exceedsLimit } from './settings';
 import type { AngleUnit, LengthUnit, ShotValues, Units } from './types';
 import { convertLength, FULL_TURN } from './units';
 
-export const MAX_LENGTH_METRES = 500;
+const MAX_LENGTH_METRES = 500;
 export const MAX_STATION_NAME_LENGTH = 40;
 export const MAX_DECLINATION_DEGREES = 180;
 export const MAX_SKETCH_OFFSET_METRES = 1_000_000;
@@ -23,7 +23,7 @@ export const SHOT_FIELD_LABELS: Record<ShotField, string> = {
 
 // Each rule returns the rest of a sentence that starts with the field's label, or null if valid.
 
-export function checkStationName(name: string): string | null {
+function checkStationName(name: string): string | null {
   if (name === '') return 'is required';
   if (name.length > MAX_STATION_NAME_LENGTH) {
     return `must be at most ${MAX_STATION_NAME_LENGTH} characters`;

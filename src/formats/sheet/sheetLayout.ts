@@ -22,7 +22,7 @@ export const POINTS_PER_METRE = 96 / 0.0254;
 const MIN_MARGIN = 44;
 
 /** Returns the bounds of everything drawn, splays included. An empty survey has its origin. */
-export const getDrawingBounds = memoizeWeakly((content: MapContent): Bounds => {
+const getDrawingBounds = memoizeWeakly((content: MapContent): Bounds => {
   const { network, view } = content;
   const bounds = getContentBounds(content);
   for (const station of network.connectedStations) {

@@ -24,14 +24,17 @@ async function deleteSurveyRows(connection: SqlConnection, surveyId: string): Pr
   await connection.runAsync('DELETE FROM surveys WHERE id = ?', [surveyId]);
 }
 
+function ignoreOutcome(): void {}
+
 export function createSqliteRepository(openConnection: OpenConnection): SurveyRepository {
   let currentConnection: SqlConnection | null = null;
-  let lastTask: Promise<unknown> = Promise.resolve();
+  let lastTask: Promise<void> = Promise.resolve();
 
   /** Runs tasks one at a time: an open transaction would absorb any concurrent statement. */
   function serialize<T>(task: () => Promise<T>): Promise<T> {
-    const result = lastTask.then(task, task);
-    lastTask = result;
+    const result = lastTask.then(task);
+    // The chain must neither reject nor keep a loaded survey in memory.
+    lastTask = result.then(ignoreOutcome, ignoreOutcome);
     return result;
   }
 
@@ -54,7 +57,7 @@ export function createSqliteRepository(openConnection: OpenConnection): SurveyRe
     open: () =>
       serialize(async () => {
         // The connection being replaced may be broken, so a failure to close it is expected.
-        await currentConnection?.closeAsync().catch(() => undefined);
+        await currentConnection?.closeAsync().catch(ignoreOutcome);
         currentConnection = null;
         const connection = await openConnection();
         try {

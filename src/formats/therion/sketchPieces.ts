@@ -5,7 +5,7 @@ import {
   getPointBounds,
   includePoint,
 } from '../../drawing/bounds';
-import { getCenterlineBounds } from '../../drawing/centerline';
+import { findStationsInBounds, getCenterlineBounds } from '../../drawing/centerline';
 import { buildCurve, type CurveSegment } from '../../drawing/curve';
 import { getAbsolutePoints, getAnchorPosition, type SketchElement } from '../../survey/anchoring';
 import { findConnectedStation } from '../../survey/network';
@@ -114,9 +114,11 @@ function splitCurve({ start, segments }: CurvePart): CurvePart[] {
 function splitElement(element: SketchElement, whole: CurvePart, network: Network): SketchPiece[] {
   const { view } = element;
   const curves = splitCurve(whole);
+  const area = expandBounds(getCurveBounds(whole.start, whole.segments), MAX_STATION_REACH_METRES);
+  const nearStations = findStationsInBounds(network, view, area);
   const pieces: SketchPiece[] = [];
   for (const { start, segments } of curves) {
-    const station = findNearestStation(network.connectedStations, view, start);
+    const station = findNearestStation(nearStations, view, start);
     const position = getStationPosition(station, view);
     if (measureReach(getCurveBounds(start, segments), position) > MAX_STATION_REACH_METRES)
       return [];

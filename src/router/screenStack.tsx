@@ -1,6 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { useTheme } from '../hook/useTheme';
 import type { RouteParams } from '../types/routes';
@@ -25,8 +24,8 @@ export function ScreenStack(): ReactNode {
         headerShown: false,
         cardStyle: { flex: 1 },
         autoHideHomeIndicator: isRed,
-        // In a browser a detached screen has no layout, so a FlashList on it mounts all of its rows.
-        detachPreviousScreen: Platform.OS !== 'web',
+        // The rows of a detached FlashList can measure 0 pt, which makes it mount all of them.
+        detachPreviousScreen: false,
       }}
     >
       <Stack.Screen name="SurveyList" component={SurveyListScreen} />

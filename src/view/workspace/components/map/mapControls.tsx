@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   inlineCell: { flex: 1, paddingRight: 0, paddingBottom: 8 },
   inlineFooter: { width: 380 },
   buttonRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, pointerEvents: 'box-none' },
-  scale: { flex: 1, alignItems: 'flex-start', paddingLeft: 6, pointerEvents: 'none' },
+  scale: { flex: 1, alignItems: 'flex-start', pointerEvents: 'none' },
 });

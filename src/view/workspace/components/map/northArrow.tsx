@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../../../components/appText';
-import { useTheme } from '../../../../hook/useTheme';
+import { createStylesHook, useTheme } from '../../../../hook/useTheme';
 
 export function NorthArrow(): ReactNode {
   const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View accessible aria-label="North is up" style={styles.arrow}>
       <Svg width={14} height={18}>
@@ -25,6 +26,13 @@ export function NorthArrow(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  arrow: { width: 28, alignItems: 'center', pointerEvents: 'none' },
-});
+const useStyles = createStylesHook((colors) => ({
+  arrow: {
+    width: 28,
+    alignItems: 'center',
+    paddingVertical: 3,
+    borderRadius: 6,
+    backgroundColor: colors.mapBackground,
+    pointerEvents: 'none',
+  },
+}));

@@ -28,6 +28,12 @@ export function ScaleBar({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { pointerEvents: 'none' },
+  container: {
+    padding: 6,
+    paddingTop: 2,
+    borderRadius: 6,
+    backgroundColor: colors.mapBackground,
+    pointerEvents: 'none',
+  },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.secondaryText },
 }));

@@ -35,7 +35,7 @@ export function FigureCard({ label, value, unit, warning }: FigureCardProps): Re
           </AppText>
           {unit !== undefined && (
             <AppText variant="caption" color="secondaryText">
-              {`\u00A0${unit}`}
+              {` ${unit}`}
             </AppText>
           )}
         </View>

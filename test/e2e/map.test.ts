@@ -47,7 +47,7 @@ test('keeps the map under both fingers during a pinch', async () => {
 });
 
 test('pans and zooms with no React render until the fingers lift', async () => {
-  const app = await startApp({ surveys: [buildSurvey(STRAIGHT_PASSAGE)], screen });
+  const app = await startApp({ surveys: [buildSurvey(STRAIGHT_PASSAGE)] });
   const getCommitCount = await startCountingCommits(app);
   await app.openSurvey('Upper series');
   await app.waitUntilSettled();

@@ -44,12 +44,12 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'workspace-station-long-name',
-    surveys: [buildSurvey([['A0', 'upper_series.far_eastern_streamway.no_12', 12, 90, -40]])],
+    surveys: [buildSurvey([['upper_series.far_eastern_streamway.no_12', 'A1', 12, 90, -40]])],
     async reach(app) {
       await app.openSurvey('Upper series');
       await app.tap('Elevation');
       await app.waitUntilSettled();
-      await tapMap(app, (await app.getPathPoints('map-stations'))[1]);
+      await tapMap(app, (await app.getPathPoints('map-stations'))[0]);
       await app.waitForText('Vertical');
     },
   },

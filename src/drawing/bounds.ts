@@ -25,6 +25,14 @@ export function includePoint(bounds: Bounds, x: number, y: number): void {
   if (y > bounds.maxY) bounds.maxY = y;
 }
 
+/** Extends `bounds` in place. */
+export function includeBounds(bounds: Bounds, { minX, minY, maxX, maxY }: Bounds): void {
+  if (minX < bounds.minX) bounds.minX = minX;
+  if (maxX > bounds.maxX) bounds.maxX = maxX;
+  if (minY < bounds.minY) bounds.minY = minY;
+  if (maxY > bounds.maxY) bounds.maxY = maxY;
+}
+
 export function getPointBounds(points: readonly Point[]): Bounds {
   const bounds = createEmptyBounds();
   for (let index = 0; index < points.length; index++) {

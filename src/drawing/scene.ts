@@ -1,7 +1,7 @@
 import { findConnectedStation } from '../survey/network';
 import type { Network, Station } from '../survey/networkTypes';
 import type { MapView, Survey } from '../survey/types';
-import { type Bounds, expandBounds, includePoint } from './bounds';
+import { type Bounds, expandBounds, includeBounds, includePoint } from './bounds';
 import {
   buildLegsPath,
   buildSplaysPath,
@@ -84,10 +84,9 @@ export function getCanvasFrame(viewport: Viewport, size: Size, pixelRatio: numbe
 /** Returns the bounds of the connected stations and of the sketch. */
 export function getContentBounds({ network, view, sketchLines, sketchPoints }: MapContent): Bounds {
   const bounds = { ...getCenterlineBounds(network, view) };
-  for (const line of findLinesInBounds(sketchLines, network, view, UNBOUNDED)) {
-    includePoint(bounds, line.bounds.minX, line.bounds.minY);
-    includePoint(bounds, line.bounds.maxX, line.bounds.maxY);
-  }
+  findLinesInBounds(sketchLines, network, view, UNBOUNDED).forEach((line) =>
+    includeBounds(bounds, line.bounds),
+  );
   for (const { position } of findPointsInBounds(sketchPoints, network, view, UNBOUNDED)) {
     includePoint(bounds, position.x, position.y);
   }

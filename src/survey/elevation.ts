@@ -1,15 +1,16 @@
 import type { Leg, Station } from './networkTypes';
-import type { ExtendDirection, Shot, Vector } from './types';
+import type { ExtendDirection, Vector } from './types';
 import { getHorizontalLength } from './vectors';
 
 /** A leg with less horizontal length than this, in metres, has no direction in plan. */
 const MIN_HORIZONTAL_METRES = 1e-6;
 
-const hasExtend = (shot: Shot): boolean => shot.extend !== undefined;
-
 /** Returns the direction set on the leg itself, or undefined if the leg inherits its direction. */
-export function getLegExtend(leg: Leg): ExtendDirection | undefined {
-  return leg.shots.find(hasExtend)?.extend;
+export function getLegExtend({ shots }: Leg): ExtendDirection | undefined {
+  for (let index = 0; index < shots.length; index++) {
+    if (shots[index].extend !== undefined) return shots[index].extend;
+  }
+  return undefined;
 }
 
 /** Positions `child` in the extended elevation. Directions run away from the origin. */

@@ -6,6 +6,9 @@ import type { BacksightTolerances, Shot, Survey } from './types';
 import { METRES_PER_UNIT } from './units';
 import { computeShotVector, getReductionOptions, type ReductionOptions } from './vectors';
 
+/** Shared by new stations; `appendLeg` replaces it and never changes it. */
+const NO_LEGS: Leg[] = [];
+
 const networksByShots = new WeakMap<readonly Shot[], Network>();
 
 /** Returns the survey's network. It is solved once for each `shots` array and set of options. */
@@ -72,17 +75,27 @@ export function computeNetwork(shots: readonly Shot[], options: ReductionOptions
     }
     const vector = computeShotVector(shot, options);
     const lengthMetres = shot.length * metresPerUnit;
-    const leg: Leg = { from, to, shots: [shot], vector, lengthMetres, isClosing };
+    // An interpreter builds a nested literal more slowly than two flat ones.
+    const legShots = [shot];
+    const leg: Leg = { from, to, shots: legShots, vector, lengthMetres, isClosing };
     network.legs.push(leg);
     if (isClosing) network.closingLegs.push(leg);
-    from.legs.push(leg);
-    to.legs.push(leg);
+    from.legs = appendLeg(from.legs, leg);
+    to.legs = appendLeg(to.legs, leg);
   }
 
   for (const leg of repeatedLegs) Object.assign(leg, averageRepeats(leg, options));
   if (shots.length > 0) network.connectedStations = walkTree(stations[0]);
   network.closingLegs = network.closingLegs.filter((leg) => leg.from.isConnected);
   return network;
+}
+
+/** Most stations have one leg or two, and `push` would reserve memory for 17 at each of them. */
+function appendLeg(legs: Leg[], leg: Leg): Leg[] {
+  if (legs.length === 0) return [leg];
+  if (legs.length === 1) return [legs[0], leg];
+  legs.push(leg);
+  return legs;
 }
 
 function createStation(name: string, index: number): Station {
@@ -93,7 +106,7 @@ function createStation(name: string, index: number): Station {
     x: 0,
     y: 0,
     z: 0,
-    legs: [],
+    legs: NO_LEGS,
     incomingLeg: null,
     parent: null,
     treeDepth: 0,

@@ -1,6 +1,7 @@
 import { findSuspects } from '../../src/survey/blunders/findSuspects';
 import { getLoopId, getLoops, isAboveTolerance, type Loop } from '../../src/survey/loops';
-import { computeNetwork, getNetwork } from '../../src/survey/network';
+import { getNetwork } from '../../src/survey/network';
+import { computeNetwork } from '../../src/survey/solver';
 import type { Network } from '../../src/survey/networkTypes';
 import { DEFAULT_SETTINGS } from '../../src/survey/settings';
 import type { Shot } from '../../src/survey/types';

@@ -61,7 +61,7 @@ export function buildTreePath(
   const path = new PathBuilder(frame);
   let penPosition: Point | null = null;
 
-  // In depth-first order, most segments continue the previous one and need no new "move".
+  // The stations of a passage are consecutive, so most segments continue the previous one and need no new "move".
   const stations = network.connectedStations;
   const drawnPositions = positions.slice();
   for (let order = 1; order < stations.length; order++) {

@@ -27,7 +27,8 @@ const MAX_CURVE_NODE_COUNT = 1500;
 const MAX_LINE_COUNT = 1800;
 const MAX_INNER_VERTEX_COUNT = 3000;
 const MAX_CONSIDERED_NODE_COUNT = 12_000;
-const MIN_EXTENT_POINTS = 2;
+/** In a crowded overview, a shorter line is lost in the width of the centerline beside it. */
+const MIN_EXTENT_POINTS = 6;
 const MIN_STEP_POINTS = 1;
 
 function getExtent({ bounds }: PositionedLine): number {

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { applyChangeWithAnchoring } from '../survey/anchoring';
 import { applyChange, invertChange, type SurveyChange } from '../survey/change';
 import { advanceDraft, followStationChanges, type ShotDraft } from '../survey/draft';
-import { getNetwork } from '../survey/network';
+import { getNetwork, getNetworkAfterAdd } from '../survey/network';
 import type { Network } from '../survey/networkTypes';
 import { planAddShot } from '../survey/shotEdits';
 import type { ShotValues, Survey } from '../survey/types';
@@ -47,7 +47,7 @@ function commitStep(
     );
     const draftBefore = selectDraft(state);
     const draftAfter = getNextDraft
-      ? getNextDraft(draftBefore, getNetwork(survey, state.settings))
+      ? getNextDraft(draftBefore, getNetworkAfterAdd(selectSurvey(state), survey, state.settings))
       : adjustDraft(state, change, survey);
     const step = { change, draftBefore, draftAfter, isShotEntry: getNextDraft !== undefined };
     dispatch(publishChange(survey, change, draftAfter, recordStep(selectHistory(state), step)));

@@ -1,7 +1,7 @@
 import { type BacksightComparison, resolveReadings } from './backsights';
 import { parseDraft, type ShotDraft } from './draft';
 import { findTreePath, isAboveTolerance, measureClosure } from './loops';
-import { findLeg } from './network';
+import { findLeg } from './solver';
 import type { Leg, Network, Station } from './networkTypes';
 import {
   formatLength,

@@ -3,7 +3,7 @@ import { createDraftFromShot, type DraftResult, parseDraft, type ShotDraft } fro
 import { checkRepeat, type DraftCheck } from './draftChecks';
 import { getReadingFields } from './draftInput';
 import { getLoops, isAboveTolerance, type Loop } from './loops';
-import { findLeg } from './network';
+import { findLeg } from './solver';
 import type { Leg, Network } from './networkTypes';
 import { formatPercent } from './numberText';
 import { averageRepeats } from './repeats';

@@ -38,7 +38,7 @@ export interface Network {
   /** All stations, in order of first appearance. */
   stations: Station[];
   stationsByName: Map<string, Station>;
-  /** Stations reached from the origin, in depth-first order: a parent precedes its children. */
+  /** Stations reached from the origin. A parent precedes its children. */
   connectedStations: Station[];
   /** All legs, disconnected ones included, in entry order. */
   legs: Leg[];

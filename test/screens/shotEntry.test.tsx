@@ -265,6 +265,13 @@ describe('renders', () => {
     expect(await countRenders(getScene, ['Add'])).toBe(1);
   });
 
+  test("typing another From does not render the map's main layer", async () => {
+    await openPassage();
+    await focusField('From');
+
+    expect(await countRenders(() => screen.getByTestId('map-scene'), ['1'])).toBe(0);
+  });
+
   test('a key press does not render the other keys', async () => {
     await openPassage();
 

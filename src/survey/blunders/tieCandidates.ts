@@ -1,5 +1,5 @@
 import { findTreePath, type Loop } from '../loops';
-import { findLeg } from '../network';
+import { findLeg } from '../solver';
 import type { Network, Station } from '../networkTypes';
 import type { Vector } from '../types';
 import { addVectors, scaleVector, subtractVectors } from '../vectors';

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { applyCorrection } from '../../../../src/survey/blunders/corrections';
 import { findSuspects } from '../../../../src/survey/blunders/findSuspects';
 import { getLoops } from '../../../../src/survey/loops';
-import { computeNetwork } from '../../../../src/survey/network';
+import { computeNetwork } from '../../../../src/survey/solver';
 import { validateShot } from '../../../../src/survey/validation';
 import { changeRow, CLOSED_LOOP, listSuspects } from '../../../support/blunders';
 import { buildNetwork, buildShots, type ShotRow, SQUARE_LOOP } from '../../../support/builders';

@@ -7,9 +7,8 @@ import { getCanvasFrame } from '../../../../drawing/scene';
 import type { Size } from '../../../../drawing/viewport';
 import { useAppDispatch, useAppSelector } from '../../../../hook/useStore';
 import { createStylesHook } from '../../../../hook/useTheme';
-import type { RootState } from '../../../../redux/rootReducer';
 import { selectSelectedElement, selectStationAt } from '../../../../redux/selectionThunks';
-import { selectDraft, selectMapContent, selectSurvey } from '../../../../redux/selectors';
+import { selectMapContent, selectSurvey } from '../../../../redux/selectors';
 import { findExtendableLeg } from '../../../../survey/elevationEdits';
 import { findConnectedStation, findReachedStation } from '../../../../survey/network';
 import type { Point } from '../../../../survey/types';
@@ -44,12 +43,6 @@ function isWideAndShort({ width, height }: Size): boolean {
   return width >= 730 && height < 500;
 }
 
-/** The station that the surveyor stands at. */
-function selectCurrentStationName(state: RootState): string {
-  const { isSwapped, fromName, toName } = selectDraft(state);
-  return isSwapped ? toName : fromName;
-}
-
 export function SurveyMap(props: SurveyMapProps): ReactNode {
   const styles = useStyles();
   const [size, setSize] = useState<Size | null>(null);
@@ -75,7 +68,6 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
   );
   const selectedElement = useAppSelector(selectSelectedElement)?.element;
   const lastShot = useAppSelector((state) => selectSurvey(state).shots.at(-1));
-  const currentStationName = useAppSelector(selectCurrentStationName);
   const { network, view } = content;
 
   const newestStation = lastShot && findReachedStation(network, lastShot);
@@ -104,7 +96,6 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
 
   const selectedStation =
     selection?.kind === 'station' ? findConnectedStation(network, selection.name) : undefined;
-  const markedStation = selectedStation ?? findConnectedStation(network, currentStationName);
   const selectedLeg =
     view === 'elevation' && selectedStation ? findExtendableLeg(selectedStation) : undefined;
   const legControl = selectedLeg && <LegDirectionControl leg={selectedLeg} />;
@@ -137,7 +128,7 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
             <SceneLayer
               content={content}
               frame={frame}
-              markedStationName={markedStation?.name ?? ''}
+              markedStationName={(selectedStation ?? newestStation)?.name ?? ''}
             />
             <MarkerLayer
               content={content}
@@ -145,7 +136,6 @@ function MeasuredMap({ size, footer, bottomInset }: SurveyMapProps & { size: Siz
               highlightShape={highlightShape}
               selectedStation={selectedStation}
               selectedLeg={selectedLeg}
-              markedStation={markedStation}
             />
             {selectedElement && <SelectionLayer frame={frame} feedback={feedback} />}
           </MapCanvas>

@@ -13,6 +13,7 @@ import { useAppSelector } from '../../../../hook/useStore';
 import { useTheme } from '../../../../hook/useTheme';
 import { selectDraft } from '../../../../redux/selectors';
 import { isAboveTolerance } from '../../../../survey/loops';
+import { findConnectedStation } from '../../../../survey/network';
 import type { Leg, Station } from '../../../../survey/networkTypes';
 import { projectStation } from '../../../../survey/projection';
 import type { Point } from '../../../../survey/types';
@@ -23,17 +24,18 @@ interface MarkerLayerProps {
   highlightShape: HighlightShape | null;
   selectedStation: Station | undefined;
   selectedLeg: Leg | undefined;
-  /** The selected station, or else the one that the next shot starts at. */
-  markedStation: Station | undefined;
 }
 
 /** What changes without a saved edit: the station ring, the preview leg and any highlight. */
 export function MarkerLayer(props: MarkerLayerProps): ReactNode {
-  const { content, frame, highlightShape, selectedStation, selectedLeg, markedStation } = props;
+  const { content, frame, highlightShape, selectedStation, selectedLeg } = props;
   const { network, view } = content;
   const { colors } = useTheme();
   const draft = useAppSelector(selectDraft);
   const closureTolPct = useAppSelector((state) => state.settings.closureTolPct);
+  const markedStation =
+    selectedStation ??
+    findConnectedStation(network, draft.isSwapped ? draft.toName : draft.fromName);
   const previewLeg = getPreviewLeg(draft, network, view);
 
   const buildPath = (points: readonly Point[]): string => buildPolylinePath(points, frame);

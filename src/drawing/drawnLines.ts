@@ -4,7 +4,7 @@ import type { Point } from '../survey/types';
 import { type Bounds, expandBounds, intersectsBounds } from './bounds';
 import { createCurve, type Curve } from './curve';
 import type { MapContent } from './scene';
-import { findLinesInBounds, type PositionedLine, UNBOUNDED } from './sketchLayout';
+import { getPositionedLines, type PositionedLine } from './sketchLayout';
 
 /** Unlike those of a `PositionedLine`, its `bounds` contain the whole curve. */
 export type DrawnLine = PositionedLine;
@@ -17,13 +17,11 @@ interface Circle {
 /** A curve leaves the bounds of its nodes by less than this fraction of their width plus height. */
 const MAX_BULGE_RATIO = 0.25;
 
-const getDrawnLines = memoizeWeakly(({ sketchLines, network, view }: MapContent): DrawnLine[] =>
-  findLinesInBounds(sketchLines, network, view, UNBOUNDED).map(
-    ({ line, anchorPosition, bounds }) => {
-      const margin = (bounds.maxX - bounds.minX + bounds.maxY - bounds.minY) * MAX_BULGE_RATIO;
-      return { line, anchorPosition, bounds: expandBounds(bounds, margin) };
-    },
-  ),
+const getDrawnLines = memoizeWeakly((content: MapContent): DrawnLine[] =>
+  getPositionedLines(content).map(({ line, anchorPosition, bounds }) => {
+    const margin = (bounds.maxX - bounds.minX + bounds.maxY - bounds.minY) * MAX_BULGE_RATIO;
+    return { line, anchorPosition, bounds: expandBounds(bounds, margin) };
+  }),
 );
 
 /** Returns the lines whose curves may enter `area`. */

@@ -15,6 +15,7 @@ import { buildGridPath } from './mapScale';
 import {
   findLinesInBounds,
   findPointsInBounds,
+  getPositionedLines,
   type PositionedLine,
   UNBOUNDED,
 } from './sketchLayout';
@@ -82,11 +83,10 @@ export function getCanvasFrame(viewport: Viewport, size: Size, pixelRatio: numbe
 }
 
 /** Returns the bounds of the connected stations and of the sketch. */
-export function getContentBounds({ network, view, sketchLines, sketchPoints }: MapContent): Bounds {
+export function getContentBounds(content: MapContent): Bounds {
+  const { network, view, sketchPoints } = content;
   const bounds = { ...getCenterlineBounds(network, view) };
-  findLinesInBounds(sketchLines, network, view, UNBOUNDED).forEach((line) =>
-    includeBounds(bounds, line.bounds),
-  );
+  getPositionedLines(content).forEach((line) => includeBounds(bounds, line.bounds));
   for (const { position } of findPointsInBounds(sketchPoints, network, view, UNBOUNDED)) {
     includePoint(bounds, position.x, position.y);
   }
@@ -100,11 +100,12 @@ export function getSymbolRadiusPoints(scale: number): number {
 }
 
 function buildSketchPaths(
-  { network, view, sketchLines, sketchPoints }: MapContent,
+  content: MapContent,
   frame: Frame,
 ): Pick<Scene['paths'], 'walls' | 'genericLines' | 'symbols' | 'water'> {
+  const { network, view, sketchPoints } = content;
   const area = expandBounds(getFrameBounds(frame), SYMBOL_RADIUS_POINTS.max / frame.scale);
-  const lines = findLinesInBounds(sketchLines, network, view, area);
+  const lines = findLinesInBounds(content, area);
   const simplification = planSimplification(lines, frame.scale);
   const buildLines = (subset: PositionedLine[]): string =>
     simplification === null

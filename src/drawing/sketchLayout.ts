@@ -1,8 +1,9 @@
 import { getAnchorPosition } from '../survey/anchoring';
 import { memoizeWeakly } from '../survey/memoize';
 import type { Network } from '../survey/networkTypes';
+import type { SketchContext } from '../survey/sketchEdits';
 import type { MapView, Offset, Point, SketchLine, SketchPoint } from '../survey/types';
-import { type Bounds, containsPoint } from './bounds';
+import { type Bounds, containsPoint, intersectsBounds } from './bounds';
 
 /** A line that is drawn, with its current position on the map. */
 export interface PositionedLine {
@@ -39,26 +40,24 @@ const getOffsetBounds = memoizeWeakly((offsets: readonly Offset[]): Bounds => {
   return { minX, minY, maxX, maxY };
 });
 
-/** Returns the lines of `view` that are not hidden and whose bounds touch `area`. */
-export function findLinesInBounds(
-  lines: readonly SketchLine[],
-  network: Network,
-  view: MapView,
-  area: Bounds,
-): PositionedLine[] {
-  const found: PositionedLine[] = [];
-  for (let index = 0; index < lines.length; index++) {
-    const line = lines[index];
+/** Returns the lines of the content's view that are not hidden. A pan or a zoom reuses the result. */
+export const getPositionedLines = memoizeWeakly((content: SketchContext): PositionedLine[] => {
+  const { sketchLines, network, view } = content;
+  const positioned: PositionedLine[] = [];
+  for (let index = 0; index < sketchLines.length; index++) {
+    const line = sketchLines[index];
     const anchorPosition = line.view === view && getAnchorPosition(line, network);
     if (!anchorPosition) continue;
     const { x, y } = anchorPosition;
     const { minX, minY, maxX, maxY } = getOffsetBounds(line.points);
-    if (maxX + x < area.minX || minX + x > area.maxX) continue;
-    if (maxY + y < area.minY || minY + y > area.maxY) continue;
     const bounds = { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
-    found.push({ line, anchorPosition, bounds });
+    positioned.push({ line, anchorPosition, bounds });
   }
-  return found;
+  return positioned;
+});
+
+export function findLinesInBounds(content: SketchContext, area: Bounds): PositionedLine[] {
+  return getPositionedLines(content).filter((line) => intersectsBounds(line.bounds, area));
 }
 
 /** Returns the points of `view` that are not hidden and lie in `area`. */

@@ -31,8 +31,8 @@ export function isTap(path: readonly Point[], scale: number): boolean {
 }
 
 /** Returns both ends of each open line that touches `area`. */
-export function findLineEnds({ network, view, sketchLines }: MapContent, area: Bounds): Point[] {
-  return findLinesInBounds(sketchLines, network, view, area).flatMap(({ line, anchorPosition }) => {
+export function findLineEnds(content: MapContent, area: Bounds): Point[] {
+  return findLinesInBounds(content, area).flatMap(({ line, anchorPosition }) => {
     const ends = line.closed ? [] : [line.points[0], line.points[line.points.length - 1]];
     return getAbsolutePoints({ ...line, points: ends }, anchorPosition);
   });

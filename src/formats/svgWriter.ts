@@ -2,7 +2,7 @@ import { buildLegsPath, buildSplaysPath, buildTreePath } from '../drawing/center
 import { LABEL_FONT_SIZE } from '../drawing/labels';
 import { PATH_TRANSFORM, PATH_UNITS_PER_POINT } from '../drawing/pathBuilder';
 import { getSymbolRadiusPoints, type MapContent } from '../drawing/scene';
-import { findLinesInBounds, findPointsInBounds, UNBOUNDED } from '../drawing/sketchLayout';
+import { getPositionedLines, findPointsInBounds, UNBOUNDED } from '../drawing/sketchLayout';
 import { buildCurvesPath, buildSymbolsPath } from '../drawing/sketchPaths';
 import { toScreenPoint } from '../drawing/viewport';
 import { getNetwork } from '../survey/network';
@@ -92,8 +92,8 @@ function writeSplaysLayer({ content: { network, view }, frame }: Sheet): string 
 
 /** Each line and each symbol is an object of its own, so that it can be selected and edited. */
 function writeSketchLayers({ content, frame }: Sheet): string {
-  const { network, view, sketchLines, sketchPoints } = content;
-  const lines = findLinesInBounds(sketchLines, network, view, UNBOUNDED);
+  const { network, view, sketchPoints } = content;
+  const lines = getPositionedLines(content);
   const writeLines = (type: SketchLineType): string[] =>
     lines
       .filter(({ line }) => line.type === type)

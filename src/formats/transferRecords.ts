@@ -107,11 +107,15 @@ function sortShots(shots: Shot[]): Shot[] {
 function readOffsets(values: readonly unknown[]): Offset[] {
   const message = 'points must be two or more offsets (dx, dy) within 1,000 km';
   if (values.length < 2) throw new InvalidRecordError(message);
-  return values.map((value) => {
-    const { dx, dy } = (value ?? {}) as Record<string, unknown>;
+  const offsets = values.slice() as Offset[];
+  for (let index = 0; index < offsets.length; index++) {
+    const dx = offsets[index]?.dx;
+    const dy = offsets[index]?.dy;
     if (!isOffsetValue(dx) || !isOffsetValue(dy)) throw new InvalidRecordError(message);
-    return { dx, dy };
-  });
+    // The copy leaves out any unknown keys.
+    offsets[index] = { dx, dy };
+  }
+  return offsets;
 }
 
 function readAnchoredRow(

@@ -6,7 +6,7 @@ import {
 } from '../../drawing/centerline';
 import { thinStations } from '../../drawing/labels';
 import { getSymbolRadiusPoints, type MapContent, type Scene } from '../../drawing/scene';
-import { findLinesInBounds, findPointsInBounds, UNBOUNDED } from '../../drawing/sketchLayout';
+import { getPositionedLines, findPointsInBounds, UNBOUNDED } from '../../drawing/sketchLayout';
 import { buildCurvesPath, buildSimplifiedPath, buildSymbolsPath } from '../../drawing/sketchPaths';
 import type { Size } from '../../drawing/viewport';
 import { getLoops } from '../../survey/loops';
@@ -78,12 +78,12 @@ export function listPngLayouts(
 /** Builds the whole sheet as one path for each style, with as many labels as fit without overlap. */
 export function buildPngScene(sheet: Sheet): Scene {
   const { frame } = sheet;
-  const { network, view, sketchLines, sketchPoints } = sheet.content;
+  const { network, view, sketchPoints } = sheet.content;
   const stations = network.connectedStations;
   const isDetailed = frame.scale >= MIN_DETAIL_SCALE;
   const pixelPoints = 1 / PIXELS_PER_SHEET_POINT;
 
-  const lines = findLinesInBounds(sketchLines, network, view, UNBOUNDED);
+  const lines = getPositionedLines(sheet.content);
   const nodeCount = lines.reduce((sum, { line }) => sum + line.points.length, 0);
   const pixelMetres = pixelPoints / frame.scale;
   const simplification = {

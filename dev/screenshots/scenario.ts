@@ -19,6 +19,24 @@ export interface ScenarioOptions {
   pixelRatio?: number;
 }
 
+/** A scenario that opens `survey` and then the screen that the drawer lists as `menuLabel`. */
+export function createMenuScenario(
+  name: string,
+  menuLabel: string,
+  survey: Survey,
+  continueFromScreen?: Scenario['reach'],
+): Scenario {
+  return {
+    name,
+    surveys: [survey],
+    async reach(app) {
+      await app.openSurvey(survey.info.name);
+      await app.openMenuItem(menuLabel);
+      await continueFromScreen?.(app);
+    },
+  };
+}
+
 export function getScreenNames({ hasWideLayout }: Scenario): ScreenName[] {
   return hasWideLayout ? ['small', 'phone', 'landscape', 'tablet'] : ['small', 'phone'];
 }

@@ -114,7 +114,7 @@ function reanchor<T extends SketchElement>(
  * - an element whose anchor is deleted re-anchors to the nearest station drawn in both networks;
  * - one whose anchor is disconnected records how that anchor was drawn, for when it changes next;
  * - one in the elevation is mirrored about its anchor when the passage there changes direction;
- * - one drawn before there was any station takes an anchor from the first shot.
+ * - one drawn before the first station existed takes an anchor from the first shot.
  */
 function followNetwork(
   survey: Survey,

@@ -3,7 +3,7 @@ import { injectExportFault } from '../../browser/exportFile';
 import type { PreviewApp } from '../../browser/previewApp';
 import { createSampleSurvey } from '../../samples/sampleSurvey';
 import { buildSurvey, type ShotRow } from '../../samples/surveyBuilder';
-import type { Scenario } from '../scenario';
+import { createMenuScenario, type Scenario } from '../scenario';
 
 const LONG_NAME = 'The far upper series beyond the second sump, resurveyed after the great flood';
 
@@ -46,16 +46,10 @@ function createScenario(
   controls: (string | RegExp)[],
   prepare?: (app: PreviewApp) => Promise<void>,
 ): Scenario {
-  return {
-    name,
-    surveys: [survey],
-    async reach(app) {
-      await app.openSurvey(survey.info.name);
-      await app.openMenuItem('Export');
-      await prepare?.(app);
-      for (const control of controls) await app.tap(control);
-    },
-  };
+  return createMenuScenario(name, 'Export', survey, async (app) => {
+    await prepare?.(app);
+    for (const control of controls) await app.tap(control);
+  });
 }
 
 const sample = createSampleSurvey();

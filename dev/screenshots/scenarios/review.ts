@@ -3,7 +3,7 @@ import { typeShot } from '../../browser/enterShot';
 import type { PreviewApp } from '../../browser/previewApp';
 import { createHugeLoopSurvey, createMistakenSurvey } from '../../samples/loopSurveys';
 import { buildSurvey } from '../../samples/surveyBuilder';
-import type { Scenario } from '../scenario';
+import { createMenuScenario, type Scenario } from '../scenario';
 
 const mistakenSurvey = createMistakenSurvey();
 const hugeLoopSurvey = createHugeLoopSurvey();
@@ -22,47 +22,34 @@ const disconnectedSurvey = buildSurvey([
   ['C1', 'C2', 4.4, 12, 0],
 ]);
 
-function createScenario(
-  name: string,
-  menuLabel: 'Loops' | 'Statistics',
-  survey: Survey,
-  continueFromScreen?: (app: PreviewApp) => Promise<void>,
-): Scenario {
-  return {
-    name,
-    surveys: [survey],
-    async reach(app) {
-      await app.openSurvey(survey.info.name);
-      await app.openMenuItem(menuLabel);
-      await continueFromScreen?.(app);
-    },
-  };
-}
-
 function scrollToChartEnd(app: PreviewApp): Promise<void> {
   return app.page.getByTestId('depth-bars').evaluate((element) => element.scrollIntoView());
 }
 
 export const SCENARIOS: Scenario[] = [
-  { ...createScenario('loops', 'Loops', mistakenSurvey), hasWideLayout: true },
-  createScenario('loops-corrected', 'Loops', mistakenSurvey, async (app) => {
+  { ...createMenuScenario('loops', 'Loops', mistakenSurvey), hasWideLayout: true },
+  createMenuScenario('loops-corrected', 'Loops', mistakenSurvey, async (app) => {
     await app.tap('Open shot');
     await app.waitUntilSettled();
     await typeShot(app, { azimuth: 187 });
     await app.tap('Save');
   }),
-  createScenario('loops-empty', 'Loops', buildSurvey()),
-  createScenario('loops-unexplained', 'Loops', unexplainedSurvey),
-  createScenario('loops-long-names', 'Loops', hugeLoopSurvey),
-  createScenario('loops-long-names-dialog', 'Loops', hugeLoopSurvey, (app) => app.tap(/^Show all/)),
-  createScenario('loops-map-plan', 'Loops', mistakenSurvey, (app) => app.tap(/above tolerance/)),
-  createScenario('loops-map-elevation', 'Loops', mistakenSurvey, async (app) => {
+  createMenuScenario('loops-empty', 'Loops', buildSurvey()),
+  createMenuScenario('loops-unexplained', 'Loops', unexplainedSurvey),
+  createMenuScenario('loops-long-names', 'Loops', hugeLoopSurvey),
+  createMenuScenario('loops-long-names-dialog', 'Loops', hugeLoopSurvey, (app) =>
+    app.tap(/^Show all/),
+  ),
+  createMenuScenario('loops-map-plan', 'Loops', mistakenSurvey, (app) =>
+    app.tap(/above tolerance/),
+  ),
+  createMenuScenario('loops-map-elevation', 'Loops', mistakenSurvey, async (app) => {
     await app.tap(/above tolerance/);
     await app.tap('Elevation');
   }),
-  { ...createScenario('statistics', 'Statistics', mistakenSurvey), hasWideLayout: true },
-  createScenario('statistics-empty', 'Statistics', buildSurvey()),
-  createScenario('statistics-disconnected', 'Statistics', disconnectedSurvey),
-  createScenario('statistics-huge', 'Statistics', hugeLoopSurvey),
-  createScenario('statistics-huge-chart', 'Statistics', hugeLoopSurvey, scrollToChartEnd),
+  { ...createMenuScenario('statistics', 'Statistics', mistakenSurvey), hasWideLayout: true },
+  createMenuScenario('statistics-empty', 'Statistics', buildSurvey()),
+  createMenuScenario('statistics-disconnected', 'Statistics', disconnectedSurvey),
+  createMenuScenario('statistics-huge', 'Statistics', hugeLoopSurvey),
+  createMenuScenario('statistics-huge-chart', 'Statistics', hugeLoopSurvey, scrollToChartEnd),
 ];

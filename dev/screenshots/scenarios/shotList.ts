@@ -1,7 +1,7 @@
 import { typeShot } from '../../browser/enterShot';
 import type { PreviewApp } from '../../browser/previewApp';
 import { buildSurvey, type ShotRow } from '../../samples/surveyBuilder';
-import type { Scenario } from '../scenario';
+import { createMenuScenario, type Scenario } from '../scenario';
 
 const ROWS: ShotRow[] = [
   ['A0', 'A1', 8.96, 26.5, -4],
@@ -27,15 +27,7 @@ function createScenario(
   act?: (app: PreviewApp) => Promise<void>,
   survey = buildSurvey(ROWS),
 ): Scenario {
-  return {
-    name,
-    surveys: [survey],
-    async reach(app) {
-      await app.openSurvey(survey.info.name);
-      await app.openMenuItem('Shot list');
-      await act?.(app);
-    },
-  };
+  return createMenuScenario(name, 'Shot list', survey, act);
 }
 
 function createEditorScenario(name: string, act: (app: PreviewApp) => Promise<void>): Scenario {

@@ -1,4 +1,3 @@
-import type { Survey } from '../../../src/survey/types';
 import { typeShot } from '../../browser/enterShot';
 import type { PreviewApp } from '../../browser/previewApp';
 import { createHugeLoopSurvey, createMistakenSurvey } from '../../samples/loopSurveys';

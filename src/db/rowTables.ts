@@ -1,6 +1,7 @@
 import { getRemovedRows, type RowChange } from '../survey/change';
-import type { Row } from '../survey/types';
+import type { Row, SketchLine } from '../survey/types';
 import type { SqlConnection } from './connection';
+import { encodeLine } from './lineEncoding';
 import type { SurveyRows } from './repository';
 
 export type Collection = keyof SurveyRows;
@@ -14,17 +15,21 @@ const TABLE_NAMES: Record<Collection, string> = {
 export const COLLECTIONS = Object.keys(TABLE_NAMES) as Collection[];
 
 /** Reads a collection as one JSON array, which crosses from native code once and parses at once. */
-export async function readRows<C extends Collection>(
+export async function readRows<T extends Row>(
   connection: SqlConnection,
-  collection: C,
+  collection: Collection,
   surveyId: string,
-): Promise<SurveyRows[C]> {
+): Promise<T[]> {
   const [{ json }] = await connection.getAllAsync<{ json: string }>(
     `SELECT '[' || coalesce(group_concat(data, ',' ORDER BY entry_order), '') || ']' AS json
      FROM ${TABLE_NAMES[collection]} WHERE survey_id = ?`,
     [surveyId],
   );
   return JSON.parse(json);
+}
+
+function encodeRows(collection: Collection, rows: readonly Row[]): readonly Row[] {
+  return collection === 'sketchLines' ? (rows as SketchLine[]).map(encodeLine) : rows;
 }
 
 /** Writes a change in at most two statements, whatever the number of rows. */
@@ -48,7 +53,7 @@ export async function writeRows(
       `INSERT INTO ${TABLE_NAMES[collection]} (survey_id, entry_order, data)
        SELECT ?, value ->> 'order', value FROM json_each(?) WHERE true
        ON CONFLICT DO UPDATE SET data = excluded.data`,
-      [surveyId, JSON.stringify(change.after)],
+      [surveyId, JSON.stringify(encodeRows(collection, change.after))],
     );
   }
 }

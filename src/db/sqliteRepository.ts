@@ -1,4 +1,5 @@
 import type { OpenConnection, SqlConnection } from './connection';
+import { decodeLine, type StoredLine } from './lineEncoding';
 import { prepareDatabase } from './migrations';
 import type { SurveyHeader, SurveyRepository } from './repository';
 import { COLLECTIONS, readRows, writeRows } from './rowTables';
@@ -111,7 +112,9 @@ export function createSqliteRepository(openConnection: OpenConnection): SurveyRe
           survey: {
             info: JSON.parse(rows[0].info),
             shots: await readRows(connection, 'shots', surveyId),
-            sketchLines: await readRows(connection, 'sketchLines', surveyId),
+            sketchLines: (await readRows<StoredLine>(connection, 'sketchLines', surveyId)).map(
+              decodeLine,
+            ),
             sketchPoints: await readRows(connection, 'sketchPoints', surveyId),
           },
           draft: JSON.parse(rows[0].draft),

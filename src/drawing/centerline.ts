@@ -22,15 +22,10 @@ export function getCenterlineBounds(network: Network, view: MapView): Readonly<B
   return getPositionBounds(getStationPositions(network, view));
 }
 
-export function findStationsInBounds(
-  network: Network,
-  view: MapView,
-  bounds: Bounds,
-  candidates: readonly Station[] = network.connectedStations,
-): Station[] {
+export function findStationsInBounds(network: Network, view: MapView, bounds: Bounds): Station[] {
   const positions = getStationPositions(network, view);
   const { minX, minY, maxX, maxY } = bounds;
-  return candidates.filter((station) => {
+  return network.connectedStations.filter((station) => {
     const { x, y } = positions[station.index];
     return x >= minX && x <= maxX && y >= minY && y <= maxY;
   });

@@ -1,6 +1,6 @@
 import { findConnectedStation } from '../survey/network';
 import type { Network, Station } from '../survey/networkTypes';
-import type { MapView, Survey } from '../survey/types';
+import type { MapView, SketchLineType, Survey } from '../survey/types';
 import { type Bounds, expandBounds, includeBounds, includePoint } from './bounds';
 import {
   buildLegsPath,
@@ -16,7 +16,6 @@ import {
   findLinesInBounds,
   findPointsInBounds,
   getPositionedLines,
-  type PositionedLine,
   UNBOUNDED,
 } from './sketchLayout';
 import {
@@ -107,10 +106,12 @@ function buildSketchPaths(
   const area = expandBounds(getFrameBounds(frame), SYMBOL_RADIUS_POINTS.max / frame.scale);
   const lines = findLinesInBounds(content, area);
   const simplification = planSimplification(lines, frame.scale);
-  const buildLines = (subset: PositionedLine[]): string =>
-    simplification === null
-      ? buildCurvesPath(subset, frame)
-      : buildSimplifiedPath(subset, frame, simplification);
+  function buildLines(type: SketchLineType): string {
+    const subset = (simplification?.lines ?? lines).filter(({ line }) => line.type === type);
+    return simplification
+      ? buildSimplifiedPath(subset, frame, simplification)
+      : buildCurvesPath(subset, frame);
+  }
 
   const pointsInArea = findPointsInBounds(sketchPoints, network, view, area);
   const points = pointsInArea.length <= MAX_SYMBOL_COUNT ? pointsInArea : [];
@@ -118,18 +119,16 @@ function buildSketchPaths(
   const waterPoints = points.filter(({ point }) => point.kind === 'water');
   const otherPoints = points.filter(({ point }) => point.kind !== 'water');
   return {
-    walls: buildLines(lines.filter(({ line }) => line.type === 'wall')),
-    genericLines: buildLines(lines.filter(({ line }) => line.type === 'generic')),
+    walls: buildLines('wall'),
+    genericLines: buildLines('generic'),
     symbols: buildSymbolsPath(otherPoints, frame, radius),
     water: buildSymbolsPath(waterPoints, frame, radius),
   };
 }
 
-function buildVisibleSplays(
-  { network, view }: MapContent,
-  stations: readonly Station[],
-  frame: Frame,
-): string {
+function buildVisibleSplays({ network, view }: MapContent, frame: Frame): string {
+  const area = expandBounds(getFrameBounds(frame), SPLAY_REACH_METRES);
+  const stations = findStationsInBounds(network, view, area);
   const splayCount = stations.reduce(
     (sum, { index }) => sum + (network.splaysByStation[index]?.length ?? 0),
     0,
@@ -148,18 +147,12 @@ function isDetailLegible(stations: readonly Station[], scale: number): boolean {
 /** Builds what lies within `frame`. The station named `currentStationName` always has a label. */
 export function buildScene(content: MapContent, frame: Frame, currentStationName: string): Scene {
   const { network, view } = content;
-  const bounds = getFrameBounds(frame);
-  const nearStations = findStationsInBounds(
-    network,
-    view,
-    expandBounds(bounds, SPLAY_REACH_METRES),
-  );
-  const stations = findStationsInBounds(network, view, bounds, nearStations);
+  const stations = findStationsInBounds(network, view, getFrameBounds(frame));
   const isDetailed = isDetailLegible(stations, frame.scale);
   return {
     paths: {
       grid: buildGridPath(frame, network.options.lengthUnit),
-      splays: isDetailed ? buildVisibleSplays(content, nearStations, frame) : '',
+      splays: isDetailed ? buildVisibleSplays(content, frame) : '',
       ...buildSketchPaths(content, frame),
       centerline: buildTreePath(
         network,

@@ -15,8 +15,6 @@ export function buildCurvesPath(lines: readonly PositionedLine[], viewport: View
 
 /** How much of the lines in view a scene can afford to draw. */
 export interface Simplification {
-  /** A line that spans less than this is left out. */
-  minExtentMetres: number;
   /** A node closer than this to the previous one is left out. */
   minStepMetres: number;
   /** Only every so many nodes are considered. */
@@ -35,11 +33,11 @@ function getExtent({ bounds }: PositionedLine): number {
   return bounds.maxX - bounds.minX + bounds.maxY - bounds.minY;
 }
 
-/** Returns null if `lines` are few enough to draw as curves. Otherwise the smallest go first. */
+/** Returns null if `lines` are few enough to draw as curves. Otherwise the smallest are left out. */
 export function planSimplification(
   lines: readonly PositionedLine[],
   scale: number,
-): Simplification | null {
+): (Simplification & { lines: PositionedLine[] }) | null {
   const extents = new Float64Array(lines.length);
   let nodeCount = 0;
   let totalExtent = 0;
@@ -50,10 +48,11 @@ export function planSimplification(
   }
   if (nodeCount <= MAX_CURVE_NODE_COUNT) return null;
 
-  const cutoffExtent = extents.sort()[lines.length - MAX_LINE_COUNT] ?? 0;
+  const cutoffExtent = extents.slice().sort()[lines.length - MAX_LINE_COUNT] ?? 0;
   const budgetStep = nodeCount > MAX_INNER_VERTEX_COUNT ? totalExtent / MAX_INNER_VERTEX_COUNT : 0;
+  const minExtent = Math.max(MIN_EXTENT_POINTS / scale, cutoffExtent);
   return {
-    minExtentMetres: Math.max(MIN_EXTENT_POINTS / scale, cutoffExtent),
+    lines: lines.filter((_, index) => extents[index] >= minExtent),
     minStepMetres: Math.max(MIN_STEP_POINTS / scale, budgetStep),
     nodeStride: Math.ceil(nodeCount / MAX_CONSIDERED_NODE_COUNT),
   };
@@ -63,13 +62,12 @@ export function planSimplification(
 export function buildSimplifiedPath(
   lines: readonly PositionedLine[],
   viewport: Viewport,
-  { minExtentMetres, minStepMetres, nodeStride }: Simplification,
+  { minStepMetres, nodeStride }: Simplification,
 ): string {
   const path = new PathBuilder(viewport);
-  for (const positionedLine of lines) {
-    if (getExtent(positionedLine) < minExtentMetres) continue;
-    const { x, y } = positionedLine.anchorPosition;
-    const { points, closed } = positionedLine.line;
+  for (const { line, anchorPosition } of lines) {
+    const { x, y } = anchorPosition;
+    const { points, closed } = line;
     const lastIndex = points.length - 1;
     let pen = points[0];
     path.moveTo(x + pen.dx, y + pen.dy);

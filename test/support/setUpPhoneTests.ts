@@ -10,5 +10,10 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 
+// React Navigation reads this deprecated module on import, and React Native warns of it once.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+void jest.requireActual('react-native').InteractionManager;
+warnSpy.mockRestore();
+
 setUpTests();
 jest.useFakeTimers();

@@ -85,12 +85,7 @@ export function buildPngScene(sheet: Sheet): Scene {
 
   const lines = getPositionedLines(sheet.content);
   const nodeCount = lines.reduce((sum, { line }) => sum + line.points.length, 0);
-  const pixelMetres = pixelPoints / frame.scale;
-  const simplification = {
-    minExtentMetres: pixelMetres,
-    minStepMetres: pixelMetres,
-    nodeStride: 1,
-  };
+  const simplification = { minStepMetres: pixelPoints / frame.scale, nodeStride: 1 };
   const buildLines = (type: SketchLineType): string => {
     const subset = lines.filter(({ line }) => line.type === type);
     return nodeCount <= MAX_CURVE_NODE_COUNT

@@ -79,6 +79,15 @@ describe.each([
     expect(await loadSurvey()).toEqual(survey);
   });
 
+  test('keeps sketch nodes exactly, whether or not they are whole millimetres', async () => {
+    const points = [1.005, -0.001, 0.1 + 0.2, 1e-9, 999_999.999].map((dx) => ({ dx, dy: dx / 3 }));
+    const survey = { ...SURVEY, sketchLines: [buildSketchLine({ points })] };
+
+    await putSurvey(survey);
+
+    expect(await loadSurvey()).toEqual(survey);
+  });
+
   test('replaces every row of a survey with the same id', async () => {
     const replacement = buildSurvey([['B0', 'B1', 1, 2, 3]]);
 

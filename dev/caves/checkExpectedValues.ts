@@ -1,8 +1,8 @@
-import { resolveReadings } from '../../src/survey/backsights';
 import { getLoops } from '../../src/survey/loops';
 import { findConnectedStation, getNetwork } from '../../src/survey/network';
 import { DEFAULT_SETTINGS } from '../../src/survey/settings';
 import { getStatistics } from '../../src/survey/statistics';
+import { countBacksightWarnings } from '../scripts/backsightWarnings';
 import type { Cave } from './loadCaves';
 
 /** In metres. Counts are integers, so they must match exactly. */
@@ -28,9 +28,7 @@ function getLoopKey(stationNames: readonly string[]): string {
 
 function listComparisons({ survey, expected }: Cave): Comparison[] {
   const network = getNetwork(survey, DEFAULT_SETTINGS);
-  const backsightWarningCount = survey.shots.filter(
-    (shot) => resolveReadings(shot, survey.info.angleUnit, DEFAULT_SETTINGS).status === 'warning',
-  ).length;
+  const backsightWarningCount = countBacksightWarnings(survey, DEFAULT_SETTINGS);
   const totals = { ...getStatistics(network), backsightWarningCount };
   const comparisons: Comparison[] = [];
 

@@ -1,9 +1,9 @@
-import { resolveReadings } from '../../src/survey/backsights';
 import { findSuspects } from '../../src/survey/blunders/findSuspects';
 import { getLoops } from '../../src/survey/loops';
 import { getNetwork } from '../../src/survey/network';
 import { getStatistics } from '../../src/survey/statistics';
 import type { Settings, Survey } from '../../src/survey/types';
+import { countBacksightWarnings } from './backsightWarnings';
 
 /** Writes the survey's totals, station positions and loops as JSON, in unrounded metres. */
 export function writeSurveyReport(survey: Survey, settings: Settings): string {
@@ -15,9 +15,7 @@ export function writeSurveyReport(survey: Survey, settings: Settings): string {
     splayCount: statistics.splayCount,
     stationCount: statistics.stationCount,
     loopCount: statistics.loopCount,
-    backsightWarningCount: survey.shots.filter(
-      (shot) => resolveReadings(shot, survey.info.angleUnit, settings).status === 'warning',
-    ).length,
+    backsightWarningCount: countBacksightWarnings(survey, settings),
     depthRange: statistics.depthRange,
     extentEastWest: statistics.extentEastWest,
     extentNorthSouth: statistics.extentNorthSouth,

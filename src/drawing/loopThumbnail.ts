@@ -3,7 +3,7 @@ import type { Shot } from '../survey/types';
 import { getPointBounds } from './bounds';
 import { buildLegsPath } from './centerline';
 import { traceLoop } from './highlight';
-import { PathBuilder } from './pathBuilder';
+import { buildPolylinePath } from './polylinePath';
 import { getThumbnailFrame } from './thumbnail';
 
 export interface LoopThumbnailPaths {
@@ -21,22 +21,13 @@ export interface LoopThumbnailPaths {
 export function buildLoopThumbnail(loop: Loop, suspectShot?: Shot): LoopThumbnailPaths {
   const points = traceLoop(loop, 'plan');
   const frame = getThumbnailFrame(getPointBounds(points));
-  const loopPath = new PathBuilder(frame);
-  loopPath.addPolyline(points);
-
-  const gapPath = new PathBuilder(frame);
-  gapPath.addSegment(points[points.length - 1], points[0]);
-
-  const suspectPath = new PathBuilder(frame);
   const index = loop.legs.findIndex(({ shots }) => shots.some((shot) => shot === suspectShot));
-  if (index !== -1) suspectPath.addSegment(points[index], points[index + 1]);
-
   const loopLegs = new Set(loop.legs);
   const branches = loop.stations.flatMap(({ legs }) => legs.filter((leg) => !loopLegs.has(leg)));
   return {
-    loop: loopPath.build(),
-    gap: gapPath.build(),
+    loop: buildPolylinePath(points, frame),
+    gap: buildPolylinePath([points[points.length - 1], points[0]], frame),
     branches: buildLegsPath(branches, 'plan', frame),
-    suspect: suspectPath.build(),
+    suspect: index === -1 ? '' : buildPolylinePath(points.slice(index, index + 2), frame),
   };
 }

@@ -1,4 +1,5 @@
 import { hasOmittedAzimuth } from './backsights';
+import { offsetClosure } from './blunders/loopLegs';
 import { createDraftFromShot, type DraftResult, parseDraft, type ShotDraft } from './draft';
 import { checkRepeat, type DraftCheck } from './draftChecks';
 import { getReadingFields } from './draftInput';
@@ -9,7 +10,7 @@ import { formatPercent } from './numberText';
 import { averageRepeats } from './repeats';
 import { isReversal, replaceShotValues } from './shotEdits';
 import type { AngleUnit, Shot, ShotValues } from './types';
-import { addVectors, getMagnitude, scaleVector, subtractVectors } from './vectors';
+import { subtractVectors } from './vectors';
 
 /** Enough decimals for the text of a reading to parse back to the same number. */
 const EXACT_DECIMAL_COUNT = 50;
@@ -48,11 +49,8 @@ function findWorstLoop(leg: Leg, network: Network): Loop | undefined {
 function computeEditedErrorPct(loop: Loop, leg: Leg, shots: Shot[], network: Network): number {
   const edited = averageRepeats({ ...leg, shots }, network.options);
   const direction = loop.stations[loop.legs.indexOf(leg)] === leg.from ? 1 : -1;
-  const misclosure = addVectors(
-    { x: loop.misX, y: loop.misY, z: loop.misZ },
-    scaleVector(subtractVectors(edited.vector, leg.vector), direction),
-  );
-  return (getMagnitude(misclosure) / (loop.length - leg.lengthMetres + edited.lengthMetres)) * 100;
+  const offset = subtractVectors(edited.vector, leg.vector);
+  return offsetClosure(loop, offset, direction, edited.lengthMetres - leg.lengthMetres).errorPct;
 }
 
 /** Says how `shot`, with `values`, would agree with its repeats and close the worst of its loops. */

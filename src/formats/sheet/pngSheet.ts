@@ -9,7 +9,6 @@ import { getSymbolRadiusPoints, type MapContent, type Scene } from '../../drawin
 import { getPositionedLines, findPointsInBounds, UNBOUNDED } from '../../drawing/sketchLayout';
 import { buildCurvesPath, buildSimplifiedPath, buildSymbolsPath } from '../../drawing/sketchPaths';
 import type { Size } from '../../drawing/viewport';
-import { getLoops } from '../../survey/loops';
 import type { SketchLineType, SurveyInfo } from '../../survey/types';
 import { PNG_PIXELS_PER_METRE } from '../pngResolution';
 import { layOutSheetLabels } from './sheetLabels';
@@ -113,11 +112,7 @@ export function buildPngScene(sheet: Sheet): Scene {
       symbols: buildSymbols(false),
       water: buildSymbols(true),
       centerline: buildTreePath(network, view, frame, pixelPoints),
-      closingLegs: buildLegsPath(
-        getLoops(network).map((loop) => loop.closingLeg),
-        view,
-        frame,
-      ),
+      closingLegs: buildLegsPath(network.closingLegs, view, frame),
       stations: isDetailed ? buildStationsPath(stations, view, frame) : '',
     },
     labels: layOutSheetLabels(labelledStations, sheet).filter((label) => !label.isOverlapping),
